@@ -1,0 +1,10 @@
+export type HapticType =
+  | 'selection'
+  | 'impactLight'
+  | 'impactMedium'
+  | 'notificationSuccess'
+  | 'notificationError';
+
+export interface Haptics {
+  trigger(type: HapticType): void;
+}
