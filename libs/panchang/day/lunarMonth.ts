@@ -1,0 +1,83 @@
+import { getRemainder } from '../arithmetic';
+import {
+  estimateStartDays,
+  findStart,
+  getIndex,
+  getSerialAt,
+  LUNATION,
+  SUN_SIGN,
+  TITHI,
+} from '../astronomy/divisions';
+import { getMeanAngle, SUN } from '../astronomy/ephemeris';
+import { memoize } from '../memoize';
+
+const CACHED_LUNATION_COUNT = 256;
+/**
+ * Bounds the distance from the mean Sun at a mean new moon to the true Sun at the
+ * true one: 2 degrees for the equation of the centre and 0.6 for 14 hours of motion.
+ */
+const MEAN_SUN_ERROR_DEGREES = 2.7;
+/** The Vikram Samvat that began with the Sun's sign serial at -1, in March 1999. */
+const EPOCH_SAMVAT = 2056;
+
+export type Paksha = 'shukla' | 'krishna';
+
+export interface LunarMonth {
+  /** 1 is Chaitra and 12 Phalguna. An adhika month has the index of the month after it. */
+  amantaIndex: number;
+  /** The name of the same fortnight where months end at the full moon. */
+  purnimantaIndex: number;
+  isAdhika: boolean;
+  /** Increases at the start of amanta Chaitra. */
+  vikramSamvat: number;
+}
+
+/** The serial of the Sun's sign at the new moon that begins `lunation`. */
+const getNewMoonSignSerial = memoize((lunation: number) => {
+  const meanLongitude = getMeanAngle(
+    SUN.meanMotion,
+    estimateStartDays(LUNATION, lunation),
+  );
+  const lowestSerial = Math.floor(
+    (meanLongitude - MEAN_SUN_ERROR_DEGREES) / 30,
+  );
+  const highestSerial = Math.floor(
+    (meanLongitude + MEAN_SUN_ERROR_DEGREES) / 30,
+  );
+  return lowestSerial === highestSerial
+    ? lowestSerial
+    : getSerialAt(SUN_SIGN, findStart(LUNATION, lunation));
+}, CACHED_LUNATION_COUNT);
+
+/** 0 in an adhika month, 2 in a kshaya month, otherwise 1. */
+export function countSankrantis(lunation: number): number {
+  return getNewMoonSignSerial(lunation + 1) - getNewMoonSignSerial(lunation);
+}
+
+export function getLunation(tithiSerial: number): number {
+  return Math.floor(tithiSerial / TITHI.count);
+}
+
+/** `tithiIndex` 1 to 15 is shukla and 16 to 30 is krishna. */
+export function getPaksha(tithiIndex: number): Paksha {
+  return tithiIndex <= 15 ? 'shukla' : 'krishna';
+}
+
+export function getLunarMonth(tithiSerial: number): LunarMonth {
+  const lunation = getLunation(tithiSerial);
+  // Meena, the last sign, begins Chaitra, the first month.
+  const monthSerial = getNewMoonSignSerial(lunation) + 1;
+  const amantaIndex = getRemainder(monthSerial, 12) + 1;
+  const isAdhika = countSankrantis(lunation) === 0;
+  // An adhika month runs between new moons in both traditions.
+  const takesNextName =
+    !isAdhika && getPaksha(getIndex(TITHI, tithiSerial)) === 'krishna';
+  return {
+    amantaIndex,
+    purnimantaIndex: takesNextName
+      ? getRemainder(getNewMoonSignSerial(lunation + 1) + 1, 12) + 1
+      : amantaIndex,
+    isAdhika,
+    vikramSamvat: EPOCH_SAMVAT + Math.floor(monthSerial / 12),
+  };
+}

@@ -1,0 +1,39 @@
+// The calendar's public interface. Dates are YYYY-MM-DD, returned instants are ISO
+// strings in UTC, and indices start at 1. Invalid input throws a RangeError.
+export { computeDaySummary, type DaySummary } from './day/daySummary';
+export { getPaksha, type LunarMonth, type Paksha } from './day/lunarMonth';
+export { computeMoonPhase, type MoonPhase } from './day/moonPhase';
+export type { Choghadiya, ChoghadiyaId } from './day/muhurats';
+export {
+  computePanchangDay,
+  type Muhurat,
+  type PanchangDay,
+  type PolarFallback,
+  type SunriseElement,
+} from './day/panchangDay';
+export {
+  computePanchangDetails,
+  type ElementSpan,
+  type PanchangDetails,
+} from './day/panchangDetails';
+export { getLocationKey, type Location } from './location';
+export {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  FIRST_SUPPORTED_DATE,
+  getWeekday,
+  isSupportedDate,
+  LAST_SUPPORTED_DATE,
+} from './time/civilDate';
+export type { TimeSpan } from './time/interval';
+export {
+  convertLocalTimeToInstant,
+  getCivilDate,
+  getLocalTime,
+  getLocalTimeStatus,
+  getUtcOffsetMinutes,
+  isKnownTimeZone,
+  type LocalTime,
+  type LocalTimeStatus,
+} from './time/timeZone';
