@@ -1,4 +1,4 @@
-import type {Unsubscribe} from './emitter';
+import type { Unsubscribe } from './emitter';
 
 export interface AudioSource {
   /** A URL that carries its own credential, or the `uri` of a downloaded file. */

@@ -1,4 +1,4 @@
-import type {Unsubscribe} from './emitter';
+import type { Unsubscribe } from './emitter';
 
 export interface SubscriptionOffer {
   /** The store's localised price for one `period`, after any trial. */
@@ -16,10 +16,10 @@ export interface StorePurchase {
 }
 
 export type PurchaseResult =
-  | {status: 'purchased'; purchase: StorePurchase}
-  | {status: 'pending'}
-  | {status: 'dismissed'}
-  | {status: 'failed'};
+  | { status: 'purchased'; purchase: StorePurchase }
+  | { status: 'pending' }
+  | { status: 'dismissed' }
+  | { status: 'failed' };
 
 export interface BillingStatus {
   /** The account's current purchases, including those that are not yet finished. */
@@ -42,7 +42,7 @@ export interface Billing {
   /** Shows no prompt. Rejects when the store is unreachable. */
   getStatus(): Promise<BillingStatus>;
   /** Returns the store page on which the user cancels; the app cannot cancel. */
-  getCancelInfo(): {url: string};
+  getCancelInfo(): { url: string };
   finishPurchase(purchase: StorePurchase): Promise<void>;
   /** Reports purchases outside `startTrial`, such as renewals and approved pending purchases. */
   subscribe(listener: (purchase: StorePurchase) => void): Unsubscribe;

@@ -1,4 +1,4 @@
-import type {Unsubscribe} from './emitter';
+import type { Unsubscribe } from './emitter';
 
 export interface Connectivity {
   /** Returns true until the system reports that there is no network connection. */

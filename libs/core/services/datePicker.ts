@@ -1,4 +1,4 @@
-import type {Language} from './device';
+import type { Language } from './device';
 
 /** The picker is visible while it is mounted. */
 export interface DatePickerProps {

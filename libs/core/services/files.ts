@@ -7,15 +7,15 @@ export interface StoredFile {
 
 export interface DownloadRequest {
   url: string;
-  /** A name without directories. */
+  /** ASCII letters, digits, `_`, `.` and `-`. */
   fileName: string;
   /** Receives a fraction from 0 to 1. */
   onProgress?(fraction: number): void;
 }
 
 export type DownloadResult =
-  | {status: 'downloaded'; file: StoredFile}
-  | {status: 'httpError'; statusCode: number};
+  | { status: 'downloaded'; file: StoredFile }
+  | { status: 'httpError'; statusCode: number };
 
 /** The app's downloads directory, which is excluded from backups. */
 export interface Files {

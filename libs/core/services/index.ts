@@ -1,19 +1,19 @@
-import type {ComponentType} from 'react';
+import type { ComponentType } from 'react';
 
-import type {AudioPlayer} from './audio';
-import type {Billing} from './billing';
-import type {Clock} from './clock';
-import type {Connectivity} from './connectivity';
-import type {DatePickerPresentation, DatePickerProps} from './datePicker';
-import type {Device} from './device';
-import type {Files} from './files';
-import type {Haptics} from './haptics';
-import type {LocationService} from './location';
-import type {Notifications} from './notifications';
-import type {SecureStorage} from './secureStorage';
-import type {ShareService} from './share';
-import type {Speech} from './speech';
-import type {KeyValueStorage} from './storage';
+import type { AudioPlayer } from './audio';
+import type { Billing } from './billing';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { DatePickerPresentation, DatePickerProps } from './datePicker';
+import type { Device } from './device';
+import type { Files } from './files';
+import type { Haptics } from './haptics';
+import type { LocationService } from './location';
+import type { Notifications } from './notifications';
+import type { SecureStorage } from './secureStorage';
+import type { ShareService } from './share';
+import type { Speech } from './speech';
+import type { KeyValueStorage } from './storage';
 
 export type * from './audio';
 export type * from './billing';

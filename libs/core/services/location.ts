@@ -1,7 +1,7 @@
 export type PositionResult =
-  | {status: 'granted'; lat: number; lon: number}
-  | {status: 'denied'}
-  | {status: 'failed'};
+  | { status: 'granted'; lat: number; lon: number }
+  | { status: 'denied' }
+  | { status: 'failed' };
 
 export interface LocationService {
   /** Requests the permission if necessary, then one coarse position. Never rejects. */

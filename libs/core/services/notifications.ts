@@ -1,4 +1,4 @@
-import type {Unsubscribe} from './emitter';
+import type { Unsubscribe } from './emitter';
 
 export type NotificationPermission = 'granted' | 'denied';
 
@@ -38,7 +38,10 @@ export interface Notifications {
   cancelAll(): Promise<void>;
   /**
    * Reports foreground and background events. A press that occurs while there is no listener, such
-   * as the one that launches the app, goes to the next listener that subscribes.
+   * as the one that launches the app, goes to the next listener that subscribes. A background
+   * task stays alive until the promise that `listener` returns has settled.
    */
-  subscribe(listener: (event: NotificationEvent) => void): Unsubscribe;
+  subscribe(
+    listener: (event: NotificationEvent) => void | Promise<void>,
+  ): Unsubscribe;
 }

@@ -1,4 +1,5 @@
 export interface SharedFile {
+  /** ASCII letters, digits, `_`, `.` and `-`. */
   fileName: string;
   mimeType: string;
   /** Written as UTF-8. */

@@ -1,0 +1,124 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AndroidStyle,
+  AuthorizationStatus,
+  TriggerType,
+  type NotificationSettings,
+} from '@notifee/react-native';
+
+import type {
+  NotificationPermission,
+  Notifications,
+  ScheduledNotification,
+} from '../../libs/core/services';
+import { observeNotificationEvents } from './notificationEvents';
+
+const CHANNEL_ID = 'reminders';
+const ICON_COLOR = '#B04506';
+
+function convertPermission({
+  authorizationStatus,
+}: NotificationSettings): NotificationPermission {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED
+    ? 'granted'
+    : 'denied';
+}
+
+async function canScheduleExactAlarms(): Promise<boolean> {
+  const settings = await notifee.getNotificationSettings();
+  return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
+async function createTrigger(
+  { id, title, body, fireAt, data }: ScheduledNotification,
+  alarmType: AlarmType,
+): Promise<void> {
+  await notifee.createTriggerNotification(
+    {
+      id,
+      title,
+      body,
+      data,
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'ic_notification',
+        color: ICON_COLOR,
+        pressAction: { id: 'default' },
+        style: body ? { type: AndroidStyle.BIGTEXT, text: body } : undefined,
+      },
+      ios: { sound: 'default' },
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: fireAt,
+      alarmManager: { type: alarmType },
+    },
+  );
+}
+
+/**
+ * A trigger that is already due stays: the system is about to deliver it, for example as the
+ * second of two reminders at the same time.
+ */
+async function cancelFutureTriggersExcept(ids: Set<string>): Promise<void> {
+  const pending = await notifee.getTriggerNotifications();
+  for (const { notification, trigger } of pending) {
+    const isDue = 'timestamp' in trigger && trigger.timestamp <= Date.now();
+    if (notification.id && !ids.has(notification.id) && !isDue) {
+      await notifee.cancelTriggerNotification(notification.id);
+    }
+  }
+}
+
+export function createNativeNotifications(): Notifications {
+  const events = observeNotificationEvents();
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    const result = lastOperation.then(operation);
+    // The caller receives a failure through result; later operations still run.
+    lastOperation = result.catch(() => undefined);
+    return result;
+  }
+
+  async function replaceScheduled(
+    notifications: readonly ScheduledNotification[],
+    channelName: string,
+  ): Promise<void> {
+    await notifee.createChannel({
+      id: CHANNEL_ID,
+      name: channelName,
+      importance: AndroidImportance.HIGH,
+      sound: 'default',
+    });
+    // Notifee drops an exact trigger when the permission is missing.
+    const alarmType = (await canScheduleExactAlarms())
+      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+    await cancelFutureTriggersExcept(
+      new Set(notifications.map(({ id }) => id)),
+    );
+    for (const notification of notifications) {
+      if (notification.fireAt > Date.now()) {
+        events.resetPress(notification.id);
+        // Overwrites a pending trigger with the same ID.
+        await createTrigger(notification, alarmType);
+      }
+    }
+  }
+
+  return {
+    getPermission: async () =>
+      convertPermission(await notifee.getNotificationSettings()),
+    requestPermission: async () =>
+      convertPermission(await notifee.requestPermission()),
+    canScheduleExactAlarms,
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+    replaceScheduled: (notifications, channelName) =>
+      enqueueOperation(() => replaceScheduled(notifications, channelName)),
+    cancelAll: () => enqueueOperation(() => notifee.cancelAllNotifications()),
+    subscribe: events.subscribe,
+  };
+}
