@@ -85,7 +85,6 @@ async function startDevelopment(): Promise<void> {
       EXPO_PUBLIC_FOLDER: 'dev/public',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
     },
   );
