@@ -16,6 +16,38 @@ export {
   type ElementSpan,
   type PanchangDetails,
 } from './day/panchangDetails';
+export type { TithiDecision } from './festivals/daySelection';
+export type { WindowKind } from './festivals/displayedWindow';
+export {
+  type CandidateDay,
+  type DateExplanation,
+  type DayAfterExplanation,
+  explainFestivalDate,
+  type IngressExplanation,
+  type TithiExplanation,
+} from './festivals/explanation';
+export {
+  computeFestivalDetails,
+  type FestivalDetails,
+  type NavratriDay,
+} from './festivals/festivalDetails';
+export type { IngressDecision } from './festivals/ingressSelection';
+export {
+  type FestivalOccurrence,
+  findFestivalOccurrence,
+  listFestivalOccurrences,
+  type OccurrenceRef,
+} from './festivals/occurrences';
+export {
+  computeLunarDate,
+  convertToAmantaMonth,
+  convertToPurnimantaMonth,
+  listPersonalTithiOccurrences,
+  type LunarDate,
+  type PersonalTithi,
+  type PersonalTithiOccurrence,
+} from './festivals/personalTithi';
+export type { Observance } from './festivals/rules';
 export { getLocationKey, type Location } from './location';
 export {
   addDays,

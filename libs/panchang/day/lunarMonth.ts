@@ -63,21 +63,22 @@ export function getPaksha(tithiIndex: number): Paksha {
   return tithiIndex <= 15 ? 'shukla' : 'krishna';
 }
 
+/** Counts month names without wrapping. Meena, the last sign, begins Chaitra, the first month. */
+function getMonthSerial(lunation: number): number {
+  return getNewMoonSignSerial(lunation) + 1;
+}
+
+export function getAmantaIndex(lunation: number): number {
+  return getRemainder(getMonthSerial(lunation), 12) + 1;
+}
+
 export function getLunarMonth(tithiSerial: number): LunarMonth {
   const lunation = getLunation(tithiSerial);
-  // Meena, the last sign, begins Chaitra, the first month.
-  const monthSerial = getNewMoonSignSerial(lunation) + 1;
-  const amantaIndex = getRemainder(monthSerial, 12) + 1;
-  const isAdhika = countSankrantis(lunation) === 0;
-  // An adhika month runs between new moons in both traditions.
-  const takesNextName =
-    !isAdhika && getPaksha(getIndex(TITHI, tithiSerial)) === 'krishna';
+  const isKrishna = getPaksha(getIndex(TITHI, tithiSerial)) === 'krishna';
   return {
-    amantaIndex,
-    purnimantaIndex: takesNextName
-      ? getRemainder(getNewMoonSignSerial(lunation + 1) + 1, 12) + 1
-      : amantaIndex,
-    isAdhika,
-    vikramSamvat: EPOCH_SAMVAT + Math.floor(monthSerial / 12),
+    amantaIndex: getAmantaIndex(lunation),
+    purnimantaIndex: getAmantaIndex(isKrishna ? lunation + 1 : lunation),
+    isAdhika: countSankrantis(lunation) === 0,
+    vikramSamvat: EPOCH_SAMVAT + Math.floor(getMonthSerial(lunation) / 12),
   };
 }

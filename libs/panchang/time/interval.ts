@@ -49,3 +49,11 @@ export function getIntervalPart(
     endMs: Math.round(startMs + (index + 1) * partMs),
   };
 }
+
+export function getOverlapMs(first: Interval, second: Interval): number {
+  return Math.max(0, getDurationMs(intersectIntervals(first, second)));
+}
+
+export function containsInterval(outer: Interval, inner: Interval): boolean {
+  return outer.startMs <= inner.startMs && inner.endMs <= outer.endMs;
+}
