@@ -48,6 +48,21 @@ export {
   type PersonalTithiOccurrence,
 } from './festivals/personalTithi';
 export type { Observance } from './festivals/rules';
+export {
+  type CurrentDasha,
+  type DashaPeriod,
+  findCurrentDasha,
+  type Mahadasha,
+} from './kundli/dashas';
+export type { GrahaId } from './kundli/grahas';
+export {
+  type BirthInput,
+  computeKundliChart,
+  type Graha,
+  type KundliChart,
+  type ZodiacPosition,
+} from './kundli/kundliChart';
+export { listMoonSignChanges, type MoonChange } from './kundli/moonChanges';
 export { getLocationKey, type Location } from './location';
 export {
   addDays,

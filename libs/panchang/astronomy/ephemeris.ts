@@ -96,7 +96,7 @@ function createLuminary(options: {
   };
 }
 
-export function computeSunPosition(time: AstroTime): EclipticPosition {
+function computeSunPosition(time: AstroTime): EclipticPosition {
   const { elon, elat, vec } = SunPosition(time);
   return { lon: elon, lat: elat, dist: vec.Length() };
 }

@@ -91,6 +91,16 @@ export function convertLocalTimeToInstant(
   return wallClockMs + Math.round(minutesWest * MINUTE_MS);
 }
 
+/** The offset, in minutes east of UTC, that `convertLocalTimeToInstant` applies. */
+export function getWallClockOffsetMinutes(
+  date: string,
+  time: string,
+  timeZone: string,
+): number {
+  const instantMs = convertLocalTimeToInstant(date, time, timeZone);
+  return (parseWallClock(date, time) - instantMs) / MINUTE_MS;
+}
+
 export function getLocalTimeStatus(
   date: string,
   time: string,
