@@ -75,10 +75,10 @@ function createLuminary(options: {
   computePosition: (time: AstroTime) => EclipticPosition;
   meanMotion: MeanMotion;
   radiusKm: number;
-  segmentDays: number;
+  stepDays: number;
   nodeCount: number;
 }): Luminary {
-  const { computePosition, meanMotion, radiusKm, segmentDays, nodeCount } =
+  const { computePosition, meanMotion, radiusKm, stepDays, nodeCount } =
     options;
   const sample = (days: number): number[] => {
     const time = createAstroTime(days);
@@ -92,7 +92,7 @@ function createLuminary(options: {
   return {
     meanMotion,
     radiusKm,
-    interpolate: createInterpolator({ sample, segmentDays, nodeCount }),
+    interpolate: createInterpolator({ sample, stepDays, nodeCount }),
   };
 }
 
@@ -105,14 +105,14 @@ export const SUN = createLuminary({
   computePosition: computeSunPosition,
   meanMotion: { epochDegrees: 256.604, degreesPerDay: 0.98560911 },
   radiusKm: 696_000,
-  segmentDays: 16,
-  nodeCount: 5,
+  stepDays: 4,
+  nodeCount: 4,
 });
 
 export const MOON = createLuminary({
   computePosition: EclipticGeoMoon,
   meanMotion: { epochDegrees: 194.469, degreesPerDay: 13.17635823 },
   radiusKm: 1738,
-  segmentDays: 8,
-  nodeCount: 9,
+  stepDays: 1.25,
+  nodeCount: 8,
 });

@@ -22,14 +22,6 @@ export interface Observer {
   equatorDistanceKm: number;
 }
 
-/** One circuit of a body around its upper transit. A rise or set that does not occur is null. */
-export interface Passage {
-  transitMs: number;
-  isVisibleAtTransit: boolean;
-  riseMs: number | null;
-  setMs: number | null;
-}
-
 export function createObserver(lat: number, lon: number): Observer {
   const latitudeSine = Math.sin(lat * RADIANS_PER_DEGREE);
   const latitudeCosine = Math.cos(lat * RADIANS_PER_DEGREE);
@@ -101,8 +93,8 @@ export function getMeanTransit(
   return convertDaysToInstant(getMeanTransitDays(body, observer, serial));
 }
 
-/** The serial of the passage whose mean transit is nearest to `instantMs`. */
-export function getPassageSerial(
+/** The serial of the mean transit that is nearest to `instantMs`. */
+export function getTransitSerial(
   body: Luminary,
   observer: Observer,
   instantMs: number,
@@ -113,8 +105,8 @@ export function getPassageSerial(
   return Math.round(hourAngle / 360);
 }
 
-/** One Newton step from the mean transit: within 0.4 s for the Sun and 30 s for the Moon. */
-function findTransitDays(
+/** One Newton step from the mean transit: within 0.4 s for the Sun and 3 minutes for the Moon. */
+export function findTransit(
   body: Luminary,
   observer: Observer,
   serial: number,
@@ -128,39 +120,37 @@ function findTransitDays(
   const hourAngle = getSignedAngle(
     getEarthRotationAngle(days) + observer.lon - rightAscension,
   );
-  return days - hourAngle / getHourAngleRate(body);
+  return convertDaysToInstant(days - hourAngle / getHourAngleRate(body));
 }
 
-/** Finds the rise and set between the lower transits on either side of transit `serial`. */
-export function findPassage(
+export function isAboveHorizon(
   body: Luminary,
   observer: Observer,
-  serial: number,
-): Passage {
-  const transitDays = findTransitDays(body, observer, serial);
-  const transitAltitude = getLimbAltitude(body, observer, transitDays);
+  instantMs: number,
+): boolean {
+  return getLimbAltitude(body, observer, getDaysSinceJ2000(instantMs)) > 0;
+}
 
-  // The altitude is nearly linear in the cosine of the hour angle, which is the unknown here.
-  const findCrossing = (direction: -1 | 1): number | null => {
-    const daysPerRadian =
-      direction / (getHourAngleRate(body) * RADIANS_PER_DEGREE);
-    const getDays = (cosine: number): number =>
-      transitDays +
-      daysPerRadian * Math.acos(Math.max(-1, Math.min(1, cosine)));
-    const getAltitude = (cosine: number): number =>
-      getLimbAltitude(body, observer, getDays(cosine));
-    const lowest = { x: -1, y: getAltitude(-1) };
-    if (transitAltitude <= 0 || lowest.y >= 0) return null;
-    const highest = { x: 1, y: transitAltitude };
-    return convertDaysToInstant(
-      getDays(findRoot(getAltitude, lowest, highest, CROSSING_TOLERANCE)),
-    );
-  };
-
-  return {
-    transitMs: convertDaysToInstant(transitDays),
-    isVisibleAtTransit: transitAltitude > 0,
-    riseMs: findCrossing(-1),
-    setMs: findCrossing(1),
-  };
+/** The rise in the half circuit before `transitMs` or the set in the one after it, or null. */
+export function findCrossing(
+  body: Luminary,
+  observer: Observer,
+  transitMs: number,
+  crossing: 'rise' | 'set',
+): number | null {
+  const transitDays = getDaysSinceJ2000(transitMs);
+  const daysPerRadian =
+    (crossing === 'rise' ? -1 : 1) /
+    (getHourAngleRate(body) * RADIANS_PER_DEGREE);
+  // The unknown is the cosine of the hour angle, in which the altitude is nearly linear.
+  const getDays = (cosine: number): number =>
+    transitDays + daysPerRadian * Math.acos(Math.max(-1, Math.min(1, cosine)));
+  const getAltitude = (cosine: number): number =>
+    getLimbAltitude(body, observer, getDays(cosine));
+  const lowest = { x: -1, y: getAltitude(-1) };
+  const highest = { x: 1, y: getAltitude(1) };
+  if (highest.y <= 0 || lowest.y >= 0) return null;
+  return convertDaysToInstant(
+    getDays(findRoot(getAltitude, lowest, highest, CROSSING_TOLERANCE)),
+  );
 }

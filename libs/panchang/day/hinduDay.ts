@@ -1,15 +1,16 @@
 import { SUN } from '../astronomy/ephemeris';
 import {
   createObserver,
-  findPassage,
+  findCrossing,
+  findTransit,
+  isAboveHorizon,
   type Observer,
-  type Passage,
 } from '../astronomy/horizon';
 import { memoize } from '../memoize';
 import type { Interval } from '../time/interval';
 import { DAY_MS, MINUTE_MS } from '../time/units';
 
-export const CACHED_PASSAGE_COUNT = 1024;
+const CACHED_DAY_COUNT = 1024;
 /** Nearer to a pole, a year may have no day with both a sunrise and a sunset. */
 const MAXIMUM_FALLBACK_LATITUDE = 89;
 
@@ -27,11 +28,22 @@ export interface HinduDay extends Daylight {
   nextSunriseMs: number;
 }
 
+/** The Sun's circuit around one transit. A rise or set that does not occur is null. */
+interface Passage {
+  riseMs: number | null;
+  transitMs: number;
+  setMs: number | null;
+}
+
 function memoizeSunPassages(observer: Observer): (serial: number) => Passage {
-  return memoize(
-    serial => findPassage(SUN, observer, serial),
-    CACHED_PASSAGE_COUNT,
-  );
+  return memoize(serial => {
+    const transitMs = findTransit(SUN, observer, serial);
+    return {
+      riseMs: findCrossing(SUN, observer, transitMs, 'rise'),
+      transitMs,
+      setMs: findCrossing(SUN, observer, transitMs, 'set'),
+    };
+  }, CACHED_DAY_COUNT);
 }
 
 /** Returns a cached function from a serial to the Hindu day at `lat`, `lon`. */
@@ -39,7 +51,8 @@ export function createHinduDayLookup(
   lat: number,
   lon: number,
 ): (serial: number) => HinduDay {
-  const getPassage = memoizeSunPassages(createObserver(lat, lon));
+  const observer = createObserver(lat, lon);
+  const getPassage = memoizeSunPassages(observer);
   const getSourcePassage =
     Math.abs(lat) > MAXIMUM_FALLBACK_LATITUDE
       ? memoizeSunPassages(
@@ -66,11 +79,11 @@ export function createHinduDayLookup(
   };
 
   const getDaylight = (serial: number): Daylight => {
-    const { riseMs, transitMs, setMs, isVisibleAtTransit } = getPassage(serial);
+    const { riseMs, transitMs, setMs } = getPassage(serial);
     if (riseMs === null || setMs === null) {
       return borrowDaylight(
         serial,
-        isVisibleAtTransit ? 'polar-day' : 'polar-night',
+        isAboveHorizon(SUN, observer, transitMs) ? 'polar-day' : 'polar-night',
       );
     }
     return {
@@ -93,7 +106,7 @@ export function createHinduDayLookup(
       nextSunriseMs,
       fallback,
     };
-  }, CACHED_PASSAGE_COUNT);
+  }, CACHED_DAY_COUNT);
 }
 
 /**

@@ -1,6 +1,5 @@
 import { getRemainder } from '../arithmetic';
 import {
-  estimateStartDays,
   findStart,
   getIndex,
   getSerialAt,
@@ -8,15 +7,12 @@ import {
   SUN_SIGN,
   TITHI,
 } from '../astronomy/divisions';
-import { getMeanAngle, SUN } from '../astronomy/ephemeris';
+import { estimateNewMoonLongitude } from '../astronomy/newMoonEstimate';
 import { memoize } from '../memoize';
 
 const CACHED_LUNATION_COUNT = 256;
-/**
- * Bounds the distance from the mean Sun at a mean new moon to the true Sun at the
- * true one: 2 degrees for the equation of the centre and 0.6 for 14 hours of motion.
- */
-const MEAN_SUN_ERROR_DEGREES = 2.7;
+/** Bounds the error of `estimateNewMoonLongitude` from 1900 to 2101. */
+const ESTIMATE_ERROR_DEGREES = 0.1;
 /** The Vikram Samvat that began with the Sun's sign serial at -1, in March 1999. */
 const EPOCH_SAMVAT = 2056;
 
@@ -32,18 +28,14 @@ export interface LunarMonth {
   vikramSamvat: number;
 }
 
-/** The serial of the Sun's sign at the new moon that begins `lunation`. */
+/**
+ * The serial of the Sun's sign at the new moon that begins `lunation`. The exact
+ * new moon is searched only if the Sun is near the boundary of a sign.
+ */
 const getNewMoonSignSerial = memoize((lunation: number) => {
-  const meanLongitude = getMeanAngle(
-    SUN.meanMotion,
-    estimateStartDays(LUNATION, lunation),
-  );
-  const lowestSerial = Math.floor(
-    (meanLongitude - MEAN_SUN_ERROR_DEGREES) / 30,
-  );
-  const highestSerial = Math.floor(
-    (meanLongitude + MEAN_SUN_ERROR_DEGREES) / 30,
-  );
+  const longitude = estimateNewMoonLongitude(lunation);
+  const lowestSerial = Math.floor((longitude - ESTIMATE_ERROR_DEGREES) / 30);
+  const highestSerial = Math.floor((longitude + ESTIMATE_ERROR_DEGREES) / 30);
   return lowestSerial === highestSerial
     ? lowestSerial
     : getSerialAt(SUN_SIGN, findStart(LUNATION, lunation));

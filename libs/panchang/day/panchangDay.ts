@@ -108,7 +108,7 @@ export function computePanchangDay(
     sunset: formatInstant(day.sunsetMs),
     nextSunrise: formatInstant(day.nextSunriseMs),
     moonrise: formatOptionalInstant(
-      findMoonEvent(sky, 'riseMs', getWholeInterval(day)),
+      findMoonEvent(sky, 'rise', getWholeInterval(day)),
     ),
     tithi,
     paksha: getPaksha(tithi.index),

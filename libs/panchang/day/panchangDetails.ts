@@ -76,7 +76,7 @@ export function computePanchangDetails(
   return {
     ...panchangDay,
     moonset: formatOptionalInstant(
-      findMoonEvent(sky, 'setMs', getWholeInterval(day)),
+      findMoonEvent(sky, 'set', getWholeInterval(day)),
     ),
     tithiSpans: listSpans(TITHI, day),
     nakshatraSpans: listSpans(NAKSHATRA, day),

@@ -26,7 +26,7 @@ export function findEveningMoonrise(
   sky: LocalSky,
   { noonMs }: HinduDay,
 ): number | null {
-  return findMoonEvent(sky, 'riseMs', {
+  return findMoonEvent(sky, 'rise', {
     startMs: noonMs,
     endMs: noonMs + DAY_MS,
   });
@@ -37,7 +37,7 @@ function findMoonriseObservance(sky: LocalSky, day: HinduDay): number {
   const moonriseMs = findEveningMoonrise(sky, day);
   if (moonriseMs !== null) return moonriseMs;
   const afterNoon = { startMs: day.noonMs, endMs: Infinity };
-  return (findMoonEvent(sky, 'transitMs', afterNoon) as number) - 6 * HOUR_MS;
+  return (findMoonEvent(sky, 'transit', afterNoon) as number) - 6 * HOUR_MS;
 }
 
 export function getObservanceInterval(
