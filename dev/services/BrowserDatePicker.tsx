@@ -3,6 +3,7 @@ import type { CSSProperties, ReactElement } from 'react';
 import type { DatePickerProps } from '../../libs/core/services';
 
 const INPUT_STYLE: CSSProperties = {
+  boxSizing: 'border-box',
   height: 52,
   padding: '0 16px',
   border: '1px solid GrayText',

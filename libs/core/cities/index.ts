@@ -1,0 +1,3 @@
+export type { City } from './city';
+export { findNearestCity } from './findNearestCity';
+export { searchCities } from './searchCities';
