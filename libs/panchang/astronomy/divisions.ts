@@ -1,6 +1,6 @@
 import { getRemainder } from '../arithmetic';
 import type { Interval } from '../time/interval';
-import { CHANNEL, type MeanMotion, MOON, SUN } from './ephemeris';
+import { getLongitude, type MeanMotion, MOON, SUN } from './ephemeris';
 import { findRoot } from './rootFinding';
 import { convertDaysToInstant, getDaysSinceJ2000 } from './timeScale';
 
@@ -32,12 +32,8 @@ function createDivision(
       degreesPerDay: combine('degreesPerDay'),
     },
     getAngle: days =>
-      (moonFactor === 0
-        ? 0
-        : moonFactor * MOON.interpolate(days, CHANNEL.longitude)) +
-      (sunFactor === 0
-        ? 0
-        : sunFactor * SUN.interpolate(days, CHANNEL.longitude)),
+      (moonFactor === 0 ? 0 : moonFactor * getLongitude(MOON, days)) +
+      (sunFactor === 0 ? 0 : sunFactor * getLongitude(SUN, days)),
   };
 }
 

@@ -13,11 +13,11 @@ import { createInterpolator } from './interpolation';
 import { createAstroTime } from './timeScale';
 
 /**
- * The values interpolated for each body. `longitude` is sidereal and unwrapped: it
- * keeps growing past 360 degrees. `x`, `y` and `z` are geocentric equatorial
- * kilometres, with the x axis at the origin of `getEarthRotationAngle`.
+ * The values interpolated for each body: the true minus the mean sidereal longitude in
+ * degrees, and the geocentric equatorial position in kilometres, with the x axis at the
+ * origin of `getEarthRotationAngle`.
  */
-export const CHANNEL = { longitude: 0, x: 1, y: 2, z: 3 } as const;
+export const CHANNEL = { longitudeOffset: 0, x: 1, y: 2, z: 3 } as const;
 
 /** A uniformly growing angle: degrees at J2000, and degrees per day. */
 export interface MeanMotion {
@@ -47,6 +47,14 @@ export function getEarthRotationAngle(days: number): number {
 
 export function getMeanAngle(motion: MeanMotion, days: number): number {
   return motion.epochDegrees + motion.degreesPerDay * days;
+}
+
+/** Apparent sidereal degrees, unwrapped: the value keeps growing past 360. */
+export function getLongitude(body: Luminary, days: number): number {
+  return (
+    getMeanAngle(body.meanMotion, days) +
+    body.interpolate(days, CHANNEL.longitudeOffset)
+  );
 }
 
 function computeEquatorialVector(
@@ -83,16 +91,20 @@ function createLuminary(options: {
   const sample = (days: number): number[] => {
     const time = createAstroTime(days);
     const position = computePosition(time);
-    const meanLongitude = getMeanAngle(meanMotion, days);
-    const longitude =
-      meanLongitude +
-      getSignedAngle(convertToSidereal(position.lon, time) - meanLongitude);
-    return [longitude, ...computeEquatorialVector(position, time)];
+    const longitudeOffset = getSignedAngle(
+      convertToSidereal(position.lon, time) - getMeanAngle(meanMotion, days),
+    );
+    return [longitudeOffset, ...computeEquatorialVector(position, time)];
   };
   return {
     meanMotion,
     radiusKm,
-    interpolate: createInterpolator({ sample, stepDays, nodeCount }),
+    interpolate: createInterpolator({
+      sample,
+      periodDays: 360 / meanMotion.degreesPerDay,
+      stepDays,
+      nodeCount,
+    }),
   };
 }
 
@@ -113,6 +125,6 @@ export const MOON = createLuminary({
   computePosition: EclipticGeoMoon,
   meanMotion: { epochDegrees: 194.469, degreesPerDay: 13.17635823 },
   radiusKm: 1738,
-  stepDays: 1.25,
-  nodeCount: 8,
+  stepDays: 1.375,
+  nodeCount: 6,
 });

@@ -2,7 +2,7 @@ import { Body, Ecliptic, GeoVector } from 'astronomy-engine';
 
 import { getRemainder, getSignedAngle } from '../arithmetic';
 import { convertToSidereal, getMeanAyanamsa } from '../astronomy/ayanamsa';
-import { CHANNEL, MOON, SUN } from '../astronomy/ephemeris';
+import { getLongitude, MOON, SUN } from '../astronomy/ephemeris';
 import {
   createAstroTime,
   getDaysSinceJ2000,
@@ -44,8 +44,8 @@ function computeRahuLongitude(days: number): number {
 }
 
 const LONGITUDE_FUNCTIONS: Record<GrahaId, (days: number) => number> = {
-  sun: days => SUN.interpolate(days, CHANNEL.longitude),
-  moon: days => MOON.interpolate(days, CHANNEL.longitude),
+  sun: days => getLongitude(SUN, days),
+  moon: days => getLongitude(MOON, days),
   mars: days => computePlanetLongitude(Body.Mars, days),
   mercury: days => computePlanetLongitude(Body.Mercury, days),
   jupiter: days => computePlanetLongitude(Body.Jupiter, days),
