@@ -14,5 +14,7 @@ output-options:
     - getAudioHeaders
     - getTrackCatalog
     - streamHoroscopeUpdates
+    - getHoroscope
+    - createKundliInsights
 compatibility:
   always-prefix-enum-values: true

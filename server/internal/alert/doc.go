@@ -1,0 +1,2 @@
+// Package alert mails the operator about problems, at most once an hour for each cause.
+package alert

@@ -1,0 +1,94 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"io/fs"
+	"net/http"
+
+	"github.com/spf13/afero"
+
+	"udaya/server/internal/alert"
+	"udaya/server/internal/assistant"
+	"udaya/server/internal/audio"
+	"udaya/server/internal/chat"
+	"udaya/server/internal/config"
+	"udaya/server/internal/database"
+	"udaya/server/internal/httpapi"
+	"udaya/server/internal/install"
+	"udaya/server/internal/limit"
+	"udaya/server/internal/report"
+	"udaya/server/internal/retrieval"
+	"udaya/server/internal/safety"
+	"udaya/server/internal/scheduler"
+	"udaya/server/internal/subscription"
+)
+
+// Dependencies are the parts that differ between production, development and tests.
+type Dependencies struct {
+	Provider     assistant.Provider
+	Verifiers    map[subscription.Store]subscription.Verifier
+	AlertSender  alert.Sender
+	ContentFiles fs.FS
+	AudioFiles   afero.Fs
+	// AllowedOrigins may call the API from a browser.
+	AllowedOrigins []string
+}
+
+// App is one replica of the server.
+type App struct {
+	db       *database.Database
+	notifier *alert.Notifier
+	handler  http.Handler
+	jobs     []scheduler.Job
+}
+
+// New loads the content and creates the services on db.
+func New(settings config.Config, db *database.Database, dependencies Dependencies) (*App, error) {
+	index, indexErr := retrieval.LoadIndex(dependencies.ContentFiles)
+	classifier, classifierErr := safety.LoadClassifier(dependencies.ContentFiles)
+	prompts, promptsErr := chat.LoadPrompts(dependencies.ContentFiles)
+	library, libraryErr := audio.LoadLibrary(dependencies.ContentFiles, dependencies.AudioFiles)
+	if err := errors.Join(indexErr, classifierErr, promptsErr, libraryErr); err != nil {
+		return nil, err
+	}
+
+	notifier := alert.NewNotifier(db.ORM, dependencies.AlertSender)
+	provider := assistant.Monitor{Provider: dependencies.Provider, Notifier: notifier}
+	counters := limit.NewCounters(db.ORM)
+	budget := limit.NewBudget(counters, notifier, settings.DailyFreeMessageBudget)
+	chatStore := chat.NewStore(db.ORM)
+
+	server := &httpapi.Server{
+		Database: db,
+		Installs: install.NewRegistry(db.ORM),
+		Sessions: install.NewSessions(settings.JWTKey),
+		Chat: &chat.Service{
+			Store: chatStore, Classifier: classifier, Index: index, Prompts: prompts, Provider: provider, Budget: budget,
+		},
+		Reports:       &report.Service{DB: db.ORM, Counters: counters, Notifier: notifier},
+		Subscriptions: subscription.NewService(db.ORM, dependencies.Verifiers),
+		Audio:         library,
+	}
+	handler, err := httpapi.NewHandler(server, httpapi.Options{
+		RateLimitPerMinute:     settings.RateLimitPerMinute,
+		NewInstallLimitPerHour: settings.NewInstallLimitPerHour,
+		TrustedProxies:         settings.TrustedProxies,
+		AllowedOrigins:         dependencies.AllowedOrigins,
+	})
+	if err != nil {
+		return nil, err
+	}
+
+	jobs := []scheduler.Job{
+		{Name: "reset-quota", Run: func(ctx context.Context) error {
+			return errors.Join(chatStore.ResetQuota(ctx), counters.DeleteOldCounters(ctx))
+		}},
+		{Name: "purge-old-data", Run: func(ctx context.Context) error {
+			return errors.Join(chatStore.PurgeOldConversations(ctx), server.Reports.PurgeOldReports(ctx),
+				server.Subscriptions.PurgeOldNotifications(ctx))
+		}},
+		{Name: "reconcile-purchases", Run: server.Subscriptions.ReconcilePurchases},
+	}
+	return &App{db: db, notifier: notifier, handler: handler, jobs: jobs}, nil
+}

@@ -1,0 +1,32 @@
+package app
+
+import (
+	"os"
+
+	"github.com/spf13/afero"
+
+	"udaya/server/internal/alert"
+	"udaya/server/internal/assistant"
+	"udaya/server/internal/config"
+	"udaya/server/internal/subscription"
+)
+
+// CreateDependencies returns the real implementation of each dependency that settings configure,
+// and leaves the others unset.
+func CreateDependencies(settings config.Config) (Dependencies, error) {
+	dependencies := Dependencies{
+		Verifiers:    map[subscription.Store]subscription.Verifier{},
+		ContentFiles: os.DirFS(settings.ContentDirectory),
+		AudioFiles:   afero.NewReadOnlyFs(afero.NewBasePathFs(afero.NewOsFs(), settings.AudioDirectory)),
+	}
+	var err error
+	if settings.Assistant.BaseURL != "" {
+		dependencies.Provider = assistant.NewClient(settings.Assistant)
+	}
+	if settings.SMTP.Host != "" {
+		if dependencies.AlertSender, err = alert.NewSMTPSender(settings.SMTP); err != nil {
+			return Dependencies{}, err
+		}
+	}
+	return dependencies, nil
+}

@@ -1,0 +1,60 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"golang.org/x/sync/errgroup"
+
+	"udaya/server/internal/scheduler"
+)
+
+const (
+	drainTimeout = 30 * time.Second
+	readTimeout  = 30 * time.Second
+	// writeTimeout is the default for a response. Event streams and audio set their own deadlines.
+	writeTimeout  = 2 * time.Minute
+	idleTimeout   = 2 * time.Minute
+	maxHeaderSize = 16 * 1024
+)
+
+// Serve answers requests on listener and runs the jobs. When ctx is cancelled it lets open streams finish
+// for up to 30 s, and returns.
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	defer a.notifier.Wait()
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return serveHTTP(ctx, listener, a.handler) })
+	group.Go(func() error { return scheduler.New(a.db, a.notifier).RunJobs(ctx, a.jobs) })
+	return group.Wait()
+}
+
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
+	server := &http.Server{
+		Handler:        handler,
+		ReadTimeout:    readTimeout,
+		WriteTimeout:   writeTimeout,
+		IdleTimeout:    idleTimeout,
+		MaxHeaderBytes: maxHeaderSize,
+	}
+	serveErrors := make(chan error, 1)
+	go func() { serveErrors <- server.Serve(listener) }()
+	select {
+	case err := <-serveErrors:
+		return fmt.Errorf("serve on %s: %w", listener.Addr(), err)
+	case <-ctx.Done():
+	}
+
+	drainCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), drainTimeout)
+	defer cancel()
+	err := server.Shutdown(drainCtx)
+	if errors.Is(err, context.DeadlineExceeded) {
+		slog.Warn("closing the streams that outlasted the drain timeout", "timeout", drainTimeout)
+		return server.Close()
+	}
+	return err
+}

@@ -1,0 +1,145 @@
+package assistant
+
+import (
+	"bytes"
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"maps"
+	"math/rand/v2"
+	"net/http"
+	"strings"
+	"time"
+
+	"udaya/server/internal/config"
+)
+
+const (
+	maxAttemptCount   = 3
+	initialRetryDelay = 250 * time.Millisecond
+	// Chunks are small and every open stream has its own connection, so small buffers save memory.
+	connectionBufferSize   = 1024
+	maxIdleConnectionCount = 100
+	idleConnectionTimeout  = 30 * time.Second
+)
+
+// ErrIdleTimeout means that the model sent no text for config.Assistant.IdleTimeout, retries included.
+var ErrIdleTimeout = errors.New("the model sent no text within the idle timeout")
+
+// transientError is a failure that another attempt may not meet.
+type transientError struct{ error }
+
+func (e transientError) Unwrap() error { return e.error }
+
+// Client is a Provider for the OpenAI-compatible chat completions API of llama.cpp, vLLM and Ollama.
+type Client struct {
+	settings   config.Assistant
+	httpClient *http.Client
+}
+
+// NewClient returns a Client for the server in settings.
+func NewClient(settings config.Assistant) *Client {
+	transport := &http.Transport{
+		ReadBufferSize:      connectionBufferSize,
+		WriteBufferSize:     connectionBufferSize,
+		MaxIdleConnsPerHost: maxIdleConnectionCount,
+		IdleConnTimeout:     idleConnectionTimeout,
+		DisableCompression:  true,
+	}
+	return &Client{settings: settings, httpClient: &http.Client{Transport: transport}}
+}
+
+// StreamReply implements Provider. It retries transient failures until the first text is delivered.
+func (c *Client) StreamReply(ctx context.Context, request Request, onText func(string) error) (Completion, error) {
+	body, err := c.encodeRequest(request)
+	if err != nil {
+		return Completion{}, fmt.Errorf("encode model request: %w", err)
+	}
+
+	ctx, cancel := context.WithCancelCause(ctx)
+	defer cancel(nil)
+	idleTimer := time.AfterFunc(c.settings.IdleTimeout, func() { cancel(ErrIdleTimeout) })
+	defer idleTimer.Stop()
+
+	hasDeliveredText := false
+	deliverText := func(text string) error {
+		hasDeliveredText = true
+		// The time that a slow reader takes is not the model's.
+		idleTimer.Stop()
+		defer idleTimer.Reset(c.settings.IdleTimeout)
+		return onText(text)
+	}
+
+	for attempt := 1; ; attempt++ {
+		completion, err := c.requestCompletion(ctx, body, deliverText)
+		if err == nil {
+			return completion, nil
+		}
+		canRetry := !hasDeliveredText && attempt < maxAttemptCount && errors.As(err, new(transientError))
+		if canRetry {
+			waitBeforeRetry(ctx, attempt)
+		}
+		if ctx.Err() != nil {
+			return Completion{}, context.Cause(ctx)
+		}
+		if !canRetry {
+			return Completion{}, err
+		}
+	}
+}
+
+func (c *Client) encodeRequest(request Request) ([]byte, error) {
+	type wireMessage struct {
+		Role    Role   `json:"role"`
+		Content string `json:"content"`
+	}
+	messages := []wireMessage{{Role: "system", Content: request.FormatSystemPrompt()}}
+	for _, message := range request.Messages {
+		messages = append(messages, wireMessage{Role: message.Role, Content: message.Text})
+	}
+	fields := map[string]any{}
+	maps.Copy(fields, c.settings.ExtraFields)
+	fields["model"] = c.settings.Model
+	fields["messages"] = messages
+	fields["stream"] = true
+	fields["max_tokens"] = c.settings.MaxTokens
+	return json.Marshal(fields)
+}
+
+func (c *Client) requestCompletion(ctx context.Context, body []byte, onText func(string) error) (Completion, error) {
+	url := strings.TrimSuffix(c.settings.BaseURL, "/") + "/chat/completions"
+	request, err := http.NewRequestWithContext(ctx, http.MethodPost, url, bytes.NewReader(body))
+	if err != nil {
+		return Completion{}, fmt.Errorf("create model request: %w", err)
+	}
+	request.Header.Set("Content-Type", "application/json")
+	if c.settings.APIKey != "" {
+		request.Header.Set("Authorization", "Bearer "+c.settings.APIKey)
+	}
+
+	response, err := c.httpClient.Do(request)
+	if err != nil {
+		return Completion{}, transientError{fmt.Errorf("call model: %w", err)}
+	}
+	defer func() { _ = response.Body.Close() }()
+
+	if response.StatusCode == http.StatusOK {
+		return readStream(response.Body, onText)
+	}
+	// The body is left out of the error because model servers quote the prompt in it.
+	err = fmt.Errorf("model answered HTTP %d", response.StatusCode)
+	if response.StatusCode == http.StatusTooManyRequests || response.StatusCode >= http.StatusInternalServerError {
+		err = transientError{err}
+	}
+	return Completion{}, err
+}
+
+// waitBeforeRetry applies exponential backoff with jitter. It returns early when ctx is cancelled.
+func waitBeforeRetry(ctx context.Context, attempt int) {
+	delay := initialRetryDelay << (attempt - 1)
+	select {
+	case <-time.After(delay + rand.N(delay)): //nolint:gosec // Jitter need not be unpredictable.
+	case <-ctx.Done():
+	}
+}

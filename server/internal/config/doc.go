@@ -1,0 +1,2 @@
+// Package config reads and validates the settings in environment variables.
+package config

@@ -1,0 +1,2 @@
+// Package content reads the files in content/, which the app bundles too.
+package content

@@ -1,0 +1,2 @@
+// Package database connects to PostgreSQL and keeps its schema current.
+package database

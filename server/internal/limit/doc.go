@@ -1,0 +1,2 @@
+// Package limit enforces limits per UTC day that all replicas share.
+package limit

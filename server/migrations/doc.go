@@ -1,0 +1,2 @@
+// Package migrations embeds the goose SQL files that define the database schema.
+package migrations

@@ -1,0 +1,8 @@
+package migrations
+
+import "embed"
+
+// Files holds every migration.
+//
+//go:embed *.sql
+var Files embed.FS
