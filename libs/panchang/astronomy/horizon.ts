@@ -11,7 +11,7 @@ import { convertDaysToInstant, getDaysSinceJ2000 } from './timeScale';
 const EARTH_RADIUS_KM = 6378.137;
 const EARTH_AXIS_RATIO = 0.99664719;
 const REFRACTION_SINE = Math.sin((34 / 60) * RADIANS_PER_DEGREE);
-const CROSSING_TOLERANCE = 1e-5;
+const CROSSING_TOLERANCE = 1e-6;
 
 /** A point at sea level on the WGS 84 ellipsoid. */
 export interface Observer {
@@ -144,7 +144,7 @@ export function findCrossing(
     (getHourAngleRate(body) * RADIANS_PER_DEGREE);
   // The unknown is the cosine of the hour angle, in which the altitude is nearly linear.
   const getDays = (cosine: number): number =>
-    transitDays + daysPerRadian * Math.acos(Math.max(-1, Math.min(1, cosine)));
+    transitDays + daysPerRadian * Math.acos(cosine);
   const getAltitude = (cosine: number): number =>
     getLimbAltitude(body, observer, getDays(cosine));
   const lowest = { x: -1, y: getAltitude(-1) };
