@@ -44,15 +44,33 @@ function getCountryName(countryCode: string, language: string): string {
   return names.of(countryCode) ?? countryCode;
 }
 
+function encodeName(name: string): string {
+  return encodeURIComponent(name).replaceAll('%20', ' ');
+}
+
 function listDistinct(values: string[]): string[] {
   return [...new Set(values)].sort();
 }
 
 function buildCityTable(cities: SourceCity[]): CityTable {
-  const rowOrder = [...cities].sort((a, b) => a.lat - b.lat);
   const regionIds = listDistinct(cities.map(city => city.regionId));
   const timeZones = listDistinct(cities.map(city => city.timeZone));
   const regions = regionIds.map(createRegionRow);
+  const rowOffsets = new Map<SourceCity, number>();
+  let rows = '';
+  for (const city of [...cities].sort((a, b) => a.lat - b.lat)) {
+    const columns = [
+      Number(city.lat.toFixed(4)),
+      Number(city.lon.toFixed(4)),
+      city.id,
+      encodeName(city.name),
+      encodeName(city.nameHi ?? ''),
+      regionIds.indexOf(city.regionId),
+      timeZones.indexOf(city.timeZone),
+    ];
+    rowOffsets.set(city, rows.length);
+    rows += `;${columns.join('|')}`;
+  }
   return {
     attribution: ATTRIBUTION,
     countries: Object.fromEntries(
@@ -63,30 +81,21 @@ function buildCityTable(cities: SourceCity[]): CityTable {
     ),
     regions,
     timeZones,
-    rows: rowOrder.map(city =>
-      [
-        Number(city.lat.toFixed(4)),
-        Number(city.lon.toFixed(4)),
-        city.id,
-        city.name.replaceAll('|', '/'),
-        city.nameHi,
-        regionIds.indexOf(city.regionId),
-        timeZones.indexOf(city.timeZone),
-      ].join('|'),
-    ),
-    ...buildNameIndexes(cities, rowOrder),
+    rows: `${rows};`,
+    ...buildNameIndexes(cities, rowOffsets),
   };
 }
 
 function generateCities(): void {
-  const table = buildCityTable(readSourceCities());
+  const cities = readSourceCities();
+  const table = buildCityTable(cities);
   // ASCII-only JSON parses faster, because the engine keeps it at one byte a character.
   const json = JSON.stringify(table).replace(
     /[^\x00-\x7f]/g,
     unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
   writeFileSync(OUTPUT_PATH, `${json}\n`);
-  console.log(`Wrote ${table.rows.length} cities to ${OUTPUT_PATH}`);
+  console.log(`Wrote ${cities.length} cities to ${OUTPUT_PATH}`);
 }
 
 generateCities();

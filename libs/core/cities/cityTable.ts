@@ -1,8 +1,8 @@
 import type { City } from './city';
 
 /**
- * Maps the first character of a search key to its entries, each `\n<key>\t<row index>`, largest
- * population first. A lookup is then a native string search, with no index to build on the phone.
+ * Maps the first character of a search key to its entries, each `;<key>:<row offset in base 36>`,
+ * largest population first. A lookup is a native string search, with no index to build on the phone.
  */
 export type NameIndex = Record<string, string | undefined>;
 
@@ -19,8 +19,11 @@ export interface CityTable {
   countries: Record<string, [name: string, nameHi: string]>;
   regions: RegionRow[];
   timeZones: string[];
-  /** `lat|lon|id|name|nameHi|region index|time zone index`, from south to north. */
-  rows: string[];
+  /**
+   * `;lat|lon|id|name|nameHi|region index|time zone index` for each city from south to north, then
+   * a final `;`. The names are percent-encoded. One ASCII string loads far faster than an array.
+   */
+  rows: string;
   names: NameIndex;
   aliases: NameIndex;
 }
@@ -34,17 +37,19 @@ export function getCityTable(): CityTable {
   return table;
 }
 
-export function readCity(rowIndex: number): City {
+/** `rowOffset` is the position in `rows` of the `;` that starts the row. */
+export function readCity(rowOffset: number): City {
   const { rows, regions, countries, timeZones } = getCityTable();
-  const [lat, lon, id, name, nameHi, regionIndex, timeZoneIndex] =
-    rows[rowIndex].split('|');
+  const [lat, lon, id, name, nameHi, regionIndex, timeZoneIndex] = rows
+    .slice(rowOffset + 1, rows.indexOf(';', rowOffset + 1))
+    .split('|');
   const [countryCode, region, regionHi, regionCode] =
     regions[Number(regionIndex)];
   const [country, countryHi] = countries[countryCode];
   return {
     id,
-    name,
-    nameHi: nameHi || null,
+    name: decodeURIComponent(name),
+    nameHi: decodeURIComponent(nameHi) || null,
     region,
     regionHi,
     regionCode,

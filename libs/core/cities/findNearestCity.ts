@@ -8,14 +8,25 @@ function computeHaversine(degrees: number): number {
   return Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
 }
 
-/** Returns the index of the first row at or north of `lat`. */
-function findLatitudeIndex(rows: string[], lat: number): number {
+function readPosition(
+  rows: string,
+  rowOffset: number,
+): [lat: number, lon: number] {
+  const lonStart = rows.indexOf('|', rowOffset) + 1;
+  return [
+    Number(rows.slice(rowOffset + 1, lonStart - 1)),
+    Number(rows.slice(lonStart, rows.indexOf('|', lonStart))),
+  ];
+}
+
+/** Returns the offset of the first row at or north of `lat`, or else of the final separator. */
+function findLatitudeOffset(rows: string, lat: number): number {
   let low = 0;
-  let high = rows.length;
+  let high = rows.length - 1;
   while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (parseFloat(rows[middle]) < lat) {
-      low = middle + 1;
+    const middle = rows.lastIndexOf(';', Math.floor((low + high) / 2));
+    if (readPosition(rows, middle)[0] < lat) {
+      low = rows.indexOf(';', middle + 1);
     } else {
       high = middle;
     }
@@ -32,21 +43,16 @@ export function findNearestCity(lat: number, lon: number): City {
   }
   const { rows } = getCityTable();
   const cosineOfLat = Math.cos(lat * RADIANS_PER_DEGREE);
-  let nearestIndex = 0;
+  let nearestOffset = 0;
   let nearestHaversine = Infinity;
 
   /** Returns false when this row and all beyond it are too far by latitude alone. */
-  function visitRow(index: number): boolean {
-    const row = rows[index];
-    if (row === undefined) {
-      return false;
-    }
-    const rowLat = parseFloat(row);
+  function visitRow(rowOffset: number): boolean {
+    const [rowLat, rowLon] = readPosition(rows, rowOffset);
     const latitudeTerm = computeHaversine(rowLat - lat);
     if (latitudeTerm >= nearestHaversine) {
       return false;
     }
-    const rowLon = parseFloat(row.slice(row.indexOf('|') + 1));
     const haversine =
       latitudeTerm +
       cosineOfLat *
@@ -54,17 +60,25 @@ export function findNearestCity(lat: number, lon: number): City {
         computeHaversine(rowLon - lon);
     if (haversine < nearestHaversine) {
       nearestHaversine = haversine;
-      nearestIndex = index;
+      nearestOffset = rowOffset;
     }
     return true;
   }
 
-  const startIndex = findLatitudeIndex(rows, lat);
-  for (let offset = 0; ; offset += 1) {
-    const continuesNorth = visitRow(startIndex + offset);
-    const continuesSouth = visitRow(startIndex - offset - 1);
-    if (!continuesNorth && !continuesSouth) {
-      return readCity(nearestIndex);
+  let northOffset = findLatitudeOffset(rows, lat);
+  let southOffset = northOffset;
+  let continuesNorth = true;
+  let continuesSouth = true;
+  while (continuesNorth || continuesSouth) {
+    continuesNorth &&= northOffset < rows.length - 1 && visitRow(northOffset);
+    if (continuesNorth) {
+      northOffset = rows.indexOf(';', northOffset + 1);
+    }
+    continuesSouth &&= southOffset > 0;
+    if (continuesSouth) {
+      southOffset = rows.lastIndexOf(';', southOffset - 1);
+      continuesSouth = visitRow(southOffset);
     }
   }
+  return readCity(nearestOffset);
 }

@@ -6,20 +6,21 @@ import { splitSearchWords } from './searchKey';
 /** Longer than any city with its region and country; the excess of a pasted text is ignored. */
 const MAXIMUM_QUERY_LENGTH = 120;
 
-/** Yields the rows whose index entry starts with `prefix`, largest population first. */
+/** Yields the offsets of the rows whose index entry starts with `prefix`, largest population first. */
 function* findRows(index: NameIndex, prefix: string): Generator<number> {
   const entries = index[prefix[0]] ?? '';
-  const pattern = `\n${prefix}`;
+  const pattern = `;${prefix}`;
   let entryStart = entries.indexOf(pattern);
   while (entryStart !== -1) {
-    const rowIndexStart = entries.indexOf('\t', entryStart) + 1;
-    yield parseInt(entries.slice(rowIndexStart, rowIndexStart + 6), 10);
-    entryStart = entries.indexOf(pattern, rowIndexStart);
+    const offsetStart = entries.indexOf(':', entryStart) + 1;
+    // parseInt stops at the next entry's separator.
+    yield parseInt(entries.slice(offsetStart, offsetStart + 6), 36);
+    entryStart = entries.indexOf(pattern, offsetStart);
   }
 }
 
 function findExactRows(index: NameIndex, key: string): Generator<number> {
-  return findRows(index, `${key}\t`);
+  return findRows(index, `${key}:`);
 }
 
 /** Reads the leading words as a complete name, and the others as its region or country. */
@@ -30,9 +31,9 @@ function* findQualifiedRows(
   for (let wordCount = words.length - 1; wordCount > 0; wordCount -= 1) {
     const nameKey = words.slice(0, wordCount).join('');
     const qualifierKey = words.slice(wordCount).join('');
-    for (const rowIndex of findExactRows(index, nameKey)) {
-      if (matchesQualifier(readCity(rowIndex), qualifierKey)) {
-        yield rowIndex;
+    for (const rowOffset of findExactRows(index, nameKey)) {
+      if (matchesQualifier(readCity(rowOffset), qualifierKey)) {
+        yield rowOffset;
       }
     }
   }
@@ -58,12 +59,12 @@ export function searchCities(query: string, limit: number): City[] {
   if (words.length === 0) {
     return [];
   }
-  const rowIndexes = new Set<number>();
-  for (const rowIndex of findRankedRows(words)) {
-    if (rowIndexes.size >= limit) {
+  const rowOffsets = new Set<number>();
+  for (const rowOffset of findRankedRows(words)) {
+    if (rowOffsets.size >= limit) {
       break;
     }
-    rowIndexes.add(rowIndex);
+    rowOffsets.add(rowOffset);
   }
-  return [...rowIndexes].map(readCity);
+  return [...rowOffsets].map(readCity);
 }

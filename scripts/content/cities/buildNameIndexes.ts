@@ -36,26 +36,25 @@ function createLaterWordKeys(city: SourceCity): string[] {
 function appendEntries(
   index: NameIndex,
   keys: Iterable<string>,
-  rowIndex: number,
+  rowOffset: number,
 ): void {
   for (const key of keys) {
     if (key !== '') {
-      index[key[0]] = `${index[key[0]] ?? ''}\n${key}\t${rowIndex}`;
+      index[key[0]] = `${index[key[0]] ?? ''};${key}:${rowOffset.toString(36)}`;
     }
   }
 }
 
-/** `cities` is ordered by population; `rowOrder` is the same cities in the order of the table. */
+/** `cities` is ordered by population, largest first. */
 export function buildNameIndexes(
   cities: SourceCity[],
-  rowOrder: SourceCity[],
+  rowOffsets: Map<SourceCity, number>,
 ): Pick<CityTable, 'names' | 'aliases'> {
-  const rowIndexes = new Map(rowOrder.map((city, index) => [city, index]));
   const names: NameIndex = {};
   const aliases: NameIndex = {};
   for (const city of cities) {
     const nameKeys = new Set(
-      [city.name, city.nameHi ?? '', ...city.sourceNames].flatMap(
+      [city.name, city.nameHi ?? '', ...city.otherNames].flatMap(
         createNameKeys,
       ),
     );
@@ -63,9 +62,9 @@ export function buildNameIndexes(
       ...city.aliases.map(createSearchKey),
       ...createLaterWordKeys(city),
     ].filter(key => !nameKeys.has(key));
-    const rowIndex = rowIndexes.get(city) as number;
-    appendEntries(names, nameKeys, rowIndex);
-    appendEntries(aliases, new Set(aliasKeys), rowIndex);
+    const rowOffset = rowOffsets.get(city) as number;
+    appendEntries(names, nameKeys, rowOffset);
+    appendEntries(aliases, new Set(aliasKeys), rowOffset);
   }
   return { names, aliases };
 }

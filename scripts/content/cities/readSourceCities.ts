@@ -8,8 +8,8 @@ export interface SourceCity {
   id: string;
   name: string;
   nameHi: string | null;
-  /** Names that GeoNames has given as primary, which rank like `name`. */
-  sourceNames: string[];
+  /** Former and everyday names, which rank like `name`. */
+  otherNames: string[];
   aliases: string[];
   /** `<country code>.<GeoNames admin1 code>` */
   regionId: string;
@@ -22,7 +22,7 @@ export interface SourceCity {
 interface CityOverride {
   name?: string;
   nameHi: string;
-  aliases?: string[];
+  otherNames?: string[];
   population?: number;
 }
 
@@ -57,7 +57,7 @@ function removeAccents(name: string): string {
 export function readSourceCities(): SourceCity[] {
   const cities: SourceCity[] = additions.map(city => ({
     ...city,
-    sourceNames: [],
+    otherNames: [],
     aliases: [],
     population: MINIMUM_POPULATION,
   }));
@@ -85,10 +85,9 @@ export function readSourceCities(): SourceCity[] {
         override?.name ??
         (isSouthAsian ? removeAccents(currentName) : currentName),
       nameHi: override?.nameHi ?? null,
-      sourceNames: [currentName, record.name],
+      otherNames: [currentName, record.name, ...(override?.otherNames ?? [])],
       aliases: [
         record.asciiName,
-        ...(override?.aliases ?? []),
         ...sourceAliases.filter(alias => isUsefulAlias(alias, population)),
       ],
       regionId: `${record.countryCode}.${current?.admin1 ?? record.admin1Code}`,

@@ -1,7 +1,8 @@
 import moment from 'moment-timezone';
 
 import overrides from '../../../../content/cities/overrides.json';
-import { getCityTable, readCity } from '../cityTable';
+import { getCityTable } from '../cityTable';
+import { listCities } from './listCities';
 
 test('importing the search does not load the table', () => {
   jest.isolateModules(() => {
@@ -22,8 +23,7 @@ test('the time zone database knows every listed zone', () => {
 });
 
 test('the table has the current Hindi name of every override', () => {
-  const cities = getCityTable().rows.map((_row, index) => readCity(index));
-  const hindiNames = new Map(cities.map(city => [city.id, city.nameHi]));
+  const hindiNames = new Map(listCities().map(city => [city.id, city.nameHi]));
 
   const staleIds = Object.keys(overrides).filter(
     id => hindiNames.get(id) !== overrides[id].nameHi,

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { findNearestCity } from '..';
-import { getCityTable, readCity } from '../cityTable';
+import { listCities } from './listCities';
 
 function computeUnitVector({ lat, lon }) {
   const [phi, lambda] = [lat, lon].map(degrees => (degrees * Math.PI) / 180);
@@ -25,9 +25,7 @@ test('the search crosses the antimeridian', () => {
 });
 
 test('no listed city is nearer than the result', () => {
-  const vectors = getCityTable().rows.map((_row, index) =>
-    computeUnitVector(readCity(index)),
-  );
+  const vectors = listCities().map(computeUnitVector);
   const positions = fc.record({
     lat: fc.integer({ min: -9000, max: 9000 }).map(value => value / 100),
     lon: fc.integer({ min: -18000, max: 18000 }).map(value => value / 100),

@@ -22,6 +22,7 @@ test.each([
   ['birmingham uk', 'Birmingham, England'],
   ['hyderabad pak', 'Hyderabad, Sindh'],
   ['gorakhpur up', 'Gorakhpur, Uttar Pradesh'],
+  ['kashi', 'Varanasi, Uttar Pradesh'],
   ['kedarnath', 'Kedarnath, Uttarakhand'],
   ['badrinath', 'Badrinath, Uttarakhand'],
   ['वृंदावन', 'Vrindavan, Uttar Pradesh'],
