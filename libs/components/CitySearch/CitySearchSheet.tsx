@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { City } from '../../core/cities';
+import { CARD_GAP } from '../../styles';
+import { Note } from '../Feedback/Note';
+import { SearchField } from '../Form/SearchField';
+import { Sheet } from '../Sheet/Sheet';
+import { CityResults } from './CityResults';
+
+interface CitySearchSheetProps {
+  title: string;
+  /** Shown until the user types. */
+  hint: string;
+  onSelect: (city: City) => void;
+  /** Called before `onSelect` too. The caller unmounts the sheet here. */
+  onClose: () => void;
+}
+
+export function CitySearchSheet({
+  title,
+  hint,
+  onSelect,
+  onClose,
+}: CitySearchSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const [query, setQuery] = useState('');
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {/* The minimum height keeps the field still while the number of results changes. */}
+      <View style={{ minHeight: height * 0.7, gap: CARD_GAP }}>
+        <SearchField
+          autoFocus
+          placeholder={t('location.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+        {query.trim() === '' ? (
+          <Note text={hint} />
+        ) : (
+          <CityResults
+            query={query}
+            onSelect={city => {
+              onClose();
+              onSelect(city);
+            }}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useCalendarNames } from '../../core/hooks/useCalendarNames';
+import { useServices } from '../../core/providers/ServicesProvider';
+import { createThemedStyles, RADII } from '../../styles';
+import { AppText } from '../AppText/AppText';
+import { Card } from '../Card/Card';
+import { Icon } from '../Icon/Icon';
+import { getZodiacIcon, ZODIAC_SIGNS } from '../Icon/zodiacIcons';
+
+interface RashiGridProps {
+  selectedSign: number | null;
+  onSelect: (sign: number) => void;
+}
+
+export function RashiGrid({
+  selectedSign,
+  onSelect,
+}: RashiGridProps): ReactElement {
+  const { haptics } = useServices();
+  const { getSignName, getWesternSignName } = useCalendarNames();
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" style={styles.grid}>
+      {ZODIAC_SIGNS.map(sign => {
+        const isSelected = sign === selectedSign;
+        return (
+          <Card
+            key={sign}
+            role="radio"
+            aria-checked={isSelected}
+            style={[styles.tile, isSelected && styles.selectedTile]}
+            onPress={() => {
+              haptics.trigger('selection');
+              onSelect(sign);
+            }}
+          >
+            <View style={[styles.disc, isSelected && styles.selectedDisc]}>
+              <Icon
+                name={getZodiacIcon(sign)}
+                color={isSelected ? 'onAccentFill' : 'accent'}
+              />
+            </View>
+            <AppText variant="listTitle" align="center">
+              {getSignName(sign)}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" align="center">
+              {getWesternSignName(sign)}
+            </AppText>
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 11 },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    paddingVertical: 11,
+    borderRadius: RADII.list,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
+  selectedTile: { borderColor: colors.accent },
+  disc: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: 6,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentContainer,
+  },
+  selectedDisc: { backgroundColor: colors.accentFill },
+}));
