@@ -1,0 +1,25 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+} from 'react';
+
+import type { Services } from '../services';
+
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactElement {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices requires a ServicesProvider ancestor');
+  }
+  return services;
+}
