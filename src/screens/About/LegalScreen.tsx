@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../../libs/components/Screen/Screen';
+import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
+
+export function LegalScreen(): ReactElement {
+  return <Screen header={<ScreenHeader />} />;
+}

@@ -1,0 +1,3 @@
+export function DayFestivals(_props: { date: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextFestivalCard(): null {
+  return null;
+}

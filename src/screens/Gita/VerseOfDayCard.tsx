@@ -1,0 +1,3 @@
+export function VerseOfDayCard(): null {
+  return null;
+}

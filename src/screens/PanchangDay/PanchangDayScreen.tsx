@@ -1,0 +1,67 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../libs/components/Button/IconButton';
+import { Screen } from '../../../libs/components/Screen/Screen';
+import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
+import { getCityLabel } from '../../../libs/core/format/cityNames';
+import { useFormatters } from '../../../libs/core/hooks/useFormatters';
+import { useLanguage } from '../../../libs/core/hooks/useLanguage';
+import { usePanchangDetails } from '../../../libs/core/hooks/usePanchangDetails';
+import { useCity } from '../../../libs/core/hooks/useProfile';
+import type { RootParams } from '../../navigation/routes';
+import { DayFestivals } from '../Festivals/DayFestivals';
+import { AddDayReminderButton } from '../Reminders/AddDayReminderButton';
+import { ChoghadiyaSection } from './ChoghadiyaSection';
+import { DateSwitcher } from './DateSwitcher';
+import { ElementList } from './ElementList';
+import { Glossary } from './Glossary';
+import { PeriodList } from './PeriodList';
+import { PolarBanner } from './PolarBanner';
+import { SunAndMoonCard } from './SunAndMoonCard';
+import { Timeline } from './Timeline';
+
+export function PanchangDayScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootParams, 'PanchangDay'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatTimeZone } = useFormatters();
+  const cityLabel = getCityLabel(useCity(), useLanguage());
+  const { date } = route.params;
+  const day = usePanchangDetails(date);
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('panchang.title')}
+          subtitle={`${cityLabel} · ${formatTimeZone(day.sunrise)}`}
+          actions={
+            <IconButton
+              icon="calendar-month-outline"
+              label={t('panchang.calendar')}
+              onPress={() =>
+                navigation.navigate('MonthCalendar', { date }, { pop: true })
+              }
+            />
+          }
+        />
+      }
+      footer={<AddDayReminderButton date={date} />}
+    >
+      <DateSwitcher
+        day={day}
+        onDateChange={newDate => navigation.setParams({ date: newDate })}
+      />
+      <PolarBanner polarFallback={day.polarFallback} />
+      <Timeline day={day} />
+      <DayFestivals date={date} />
+      <ElementList day={day} />
+      <PeriodList day={day} />
+      <SunAndMoonCard day={day} />
+      <ChoghadiyaSection day={day} />
+      <Glossary />
+    </Screen>
+  );
+}

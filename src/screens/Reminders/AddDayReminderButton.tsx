@@ -1,0 +1,3 @@
+export function AddDayReminderButton(_props: { date: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PracticeCard(): null {
+  return null;
+}

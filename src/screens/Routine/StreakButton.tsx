@@ -1,0 +1,3 @@
+export function StreakButton(): null {
+  return null;
+}

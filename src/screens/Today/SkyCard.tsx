@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../libs/components/AppText/AppText';
+import { Card } from '../../../libs/components/Card/Card';
+import { Icon } from '../../../libs/components/Icon/Icon';
+import { SkyBackground } from '../../../libs/components/Sky/SkyBackground';
+import { getSkyName } from '../../../libs/core/calendar/dayProgress';
+import { useCurrentMinute } from '../../../libs/core/hooks/useClock';
+import { useFormatters } from '../../../libs/core/hooks/useFormatters';
+import type { PanchangDetails } from '../../../libs/panchang';
+import { RADII, SKY_PALETTES } from '../../../libs/styles';
+import { CountdownBar } from './CountdownBar';
+import { SkyHeading } from './SkyHeading';
+import { SunArc } from './SunArc';
+
+interface SkyCardProps {
+  day: PanchangDetails;
+  onOpenPanchang: () => void;
+}
+
+export function SkyCard({ day, onOpenPanchang }: SkyCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime, formatDuration } = useFormatters();
+  const nowMs = useCurrentMinute();
+  const sky = getSkyName(day, nowMs);
+  const sunrise = formatTime(day.sunrise);
+  const sunset = formatTime(day.sunset);
+  const daylight = t('today.daylight', {
+    duration: formatDuration(Date.parse(day.sunset) - Date.parse(day.sunrise)),
+  });
+  return (
+    <Card style={styles.card}>
+      <SkyBackground sky={sky}>
+        <SkyHeading day={day} nowMs={nowMs} />
+        <SunArc day={day} nowMs={nowMs} sky={sky} />
+      </SkyBackground>
+      <View
+        accessible
+        aria-label={t('today.sunTimes', { sunrise, sunset, daylight })}
+        style={[styles.ground, { backgroundColor: SKY_PALETTES[sky].ground }]}
+      >
+        <Icon name="weather-sunset-up" size={18} color="artworkAccent" />
+        <AppText variant="value" color="onArtwork" style={styles.time}>
+          {sunrise}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="onArtworkSecondary"
+          align="center"
+          style={styles.daylight}
+        >
+          {daylight}
+        </AppText>
+        <AppText
+          variant="value"
+          color="onArtwork"
+          align="right"
+          style={styles.time}
+        >
+          {sunset}
+        </AppText>
+        <Icon name="weather-sunset-down" size={18} color="artworkAccent" />
+      </View>
+      <CountdownBar day={day} nowMs={nowMs} onPress={onOpenPanchang} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, borderRadius: RADII.hero, overflow: 'hidden' },
+  ground: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: -1,
+    paddingHorizontal: 20,
+    paddingVertical: 4,
+  },
+  time: { flexShrink: 1 },
+  daylight: { flex: 1, minWidth: 64 },
+});
