@@ -7,6 +7,9 @@ import { openApp, type OpenAppOptions } from './app';
 
 const ANIMATION_TIMEOUT_MS = 1100;
 
+const HIDE_FAST_REFRESH_INDICATOR =
+  '.__expo_fast_refresh { display: none !important; }';
+
 const VARIANTS = {
   light: {
     viewport: { width: 390, height: 844 },
@@ -62,7 +65,10 @@ export function captureVariants(
           }),
         async capture(name) {
           await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-          await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
+          await page.screenshot({
+            path: `screenshots/${name}.${variant}.png`,
+            style: HIDE_FAST_REFRESH_INDICATOR,
+          });
         },
         async scroll(distance) {
           await page.mouse.move(viewport.width / 2, viewport.height / 2);

@@ -7,10 +7,14 @@ import {
   createColors,
 } from './colors';
 
+const LARGE_TEXT_SCALE = 1.35;
+
 export interface Theme {
   isDark: boolean;
   colors: Colors;
   textScale: number;
+  /** Whether the app's and the system's text sizes together call for stacked layouts. */
+  isLargeText: boolean;
   /** The background and edge of a raised surface: a shadow in light, a border in dark. */
   raisedSurface: ViewStyle;
 }
@@ -19,6 +23,7 @@ export function createTheme(
   scheme: ColorScheme,
   accentName: AccentName,
   textScale: number,
+  systemFontScale = 1,
 ): Theme {
   const isDark = scheme === 'dark';
   const colors = createColors(scheme, accentName);
@@ -29,6 +34,7 @@ export function createTheme(
     isDark,
     colors,
     textScale,
+    isLargeText: textScale * systemFontScale > LARGE_TEXT_SCALE,
     raisedSurface: { backgroundColor: colors.surface, boxShadow },
   };
 }

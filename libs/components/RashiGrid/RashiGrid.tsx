@@ -6,6 +6,7 @@ import { useServices } from '../../core/providers/ServicesProvider';
 import { createThemedStyles, RADII } from '../../styles';
 import { AppText } from '../AppText/AppText';
 import { Card } from '../Card/Card';
+import { Grid } from '../Grid/Grid';
 import { Icon } from '../Icon/Icon';
 import { getZodiacIcon, ZODIAC_SIGNS } from '../Icon/zodiacIcons';
 
@@ -22,7 +23,7 @@ export function RashiGrid({
   const { getSignName, getWesternSignName } = useCalendarNames();
   const styles = useStyles();
   return (
-    <View role="radiogroup" style={styles.grid}>
+    <Grid role="radiogroup" columnCount={3} gap={11}>
       {ZODIAC_SIGNS.map(sign => {
         const isSelected = sign === selectedSign;
         return (
@@ -51,15 +52,14 @@ export function RashiGrid({
           </Card>
         );
       })}
-    </View>
+    </Grid>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 11 },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+
     alignItems: 'center',
     paddingHorizontal: 4,
     paddingVertical: 11,

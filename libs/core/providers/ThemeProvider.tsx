@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { useAppSelector } from '../../redux/hooks';
 import { createTheme, ThemeContext } from '../../styles';
@@ -10,9 +10,10 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   );
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
+  const { fontScale } = useWindowDimensions();
   const theme = useMemo(
-    () => createTheme(scheme, accentName, textScale),
-    [scheme, accentName, textScale],
+    () => createTheme(scheme, accentName, textScale, fontScale),
+    [scheme, accentName, textScale, fontScale],
   );
   return (
     <ThemeContext value={theme}>

@@ -54,7 +54,7 @@ export function TimeCard({
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    minWidth: '48%',
+
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',

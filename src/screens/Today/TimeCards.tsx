@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { Grid } from '../../../libs/components/Grid/Grid';
 import {
   getUpcomingBrahmaMuhurat,
   isWithinSpan,
@@ -34,7 +34,7 @@ export function TimeCards({ day, onPress }: TimeCardsProps): ReactElement {
   }
 
   return (
-    <View style={styles.grid}>
+    <Grid columnCount={2} gap={10}>
       <TimeCard
         icon="white-balance-sunny"
         tone="success"
@@ -60,10 +60,6 @@ export function TimeCards({ day, onPress }: TimeCardsProps): ReactElement {
         label={t('calendar.terms.brahmaMuhurat')}
         {...getPeriodProps(getUpcomingBrahmaMuhurat(day, nowMs))}
       />
-    </View>
+    </Grid>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-});
