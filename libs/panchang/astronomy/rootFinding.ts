@@ -20,13 +20,18 @@ export function findRoot(
   let { x, y } = second;
   let lowerX = previousY < 0 ? previousX : -Infinity;
   let upperX = previousY < 0 ? Infinity : previousX;
-  for (let count = 0; count < MAXIMUM_ITERATION_COUNT && y !== previousY; count++) {
+  for (
+    let count = 0;
+    count < MAXIMUM_ITERATION_COUNT && y !== previousY;
+    count++
+  ) {
     if (y < 0) lowerX = x;
     else upperX = x;
     const secantX = x + (y * (previousX - x)) / (y - previousY);
     previousX = x;
     previousY = y;
-    x = secantX >= lowerX && secantX <= upperX ? secantX : (lowerX + upperX) / 2;
+    x =
+      secantX >= lowerX && secantX <= upperX ? secantX : (lowerX + upperX) / 2;
     if (Math.abs(x - previousX) < tolerance) break;
     y = evaluate(x);
   }
