@@ -9,6 +9,8 @@ import (
 	"udaya/server/internal/assistant"
 	"udaya/server/internal/config"
 	"udaya/server/internal/subscription"
+	"udaya/server/internal/subscription/appstore"
+	"udaya/server/internal/subscription/googleplay"
 )
 
 // CreateDependencies returns the real implementation of each dependency that settings configure,
@@ -25,6 +27,16 @@ func CreateDependencies(settings config.Config) (Dependencies, error) {
 	}
 	if settings.SMTP.Host != "" {
 		if dependencies.AlertSender, err = alert.NewSMTPSender(settings.SMTP); err != nil {
+			return Dependencies{}, err
+		}
+	}
+	if settings.AppStore.BundleID != "" {
+		if dependencies.Verifiers[subscription.AppStore], err = appstore.NewVerifier(settings.AppStore); err != nil {
+			return Dependencies{}, err
+		}
+	}
+	if settings.GooglePlay.PackageName != "" {
+		if dependencies.Verifiers[subscription.GooglePlay], err = googleplay.NewVerifier(settings.GooglePlay); err != nil {
 			return Dependencies{}, err
 		}
 	}

@@ -51,5 +51,6 @@ func Run(settings config.Config, dependencies Dependencies) error {
 	}
 	slog.Info("listening", "address", listener.Addr().String())
 	group.Go(func() error { return replica.Serve(ctx, listener) })
+	group.Go(func() error { return replica.RunJobs(ctx) })
 	return group.Wait()
 }

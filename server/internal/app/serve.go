@@ -9,8 +9,6 @@ import (
 	"net/http"
 	"time"
 
-	"golang.org/x/sync/errgroup"
-
 	"udaya/server/internal/scheduler"
 )
 
@@ -23,14 +21,15 @@ const (
 	maxHeaderSize = 16 * 1024
 )
 
-// Serve answers requests on listener and runs the jobs. When ctx is cancelled it lets open streams finish
-// for up to 30 s, and returns.
+// Serve answers requests on listener. When ctx is cancelled it lets open streams finish for up to 30 s, and returns.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer a.notifier.Wait()
-	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return serveHTTP(ctx, listener, a.handler) })
-	group.Go(func() error { return scheduler.New(a.db, a.notifier).RunJobs(ctx, a.jobs) })
-	return group.Wait()
+	return serveHTTP(ctx, listener, a.handler)
+}
+
+// RunJobs runs the jobs now and then hourly, until ctx is cancelled.
+func (a *App) RunJobs(ctx context.Context) error {
+	return scheduler.New(a.db, a.notifier).RunJobs(ctx, a.jobs)
 }
 
 func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {

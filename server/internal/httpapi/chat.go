@@ -96,7 +96,7 @@ func (writeResponse chatResponse) VisitCreateChatReplyResponse(writer http.Respo
 
 // streamReply ignores a failure to write the last event, which means that the client has left.
 func streamReply(ctx context.Context, writer http.ResponseWriter, reply chat.Reply) {
-	stream := openEventStream(writer, heartbeatInterval)
+	stream := openEventStream(writer)
 	defer stream.stopHeartbeats()
 
 	outcome, err := reply.StreamText(ctx, func(text string) error {

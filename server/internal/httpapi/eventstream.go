@@ -28,7 +28,7 @@ type eventStream struct {
 
 // openEventStream sends the response headers and starts the heartbeats. The handler must call
 // stopHeartbeats before it returns.
-func openEventStream(writer http.ResponseWriter, interval time.Duration) *eventStream {
+func openEventStream(writer http.ResponseWriter) *eventStream {
 	writer.Header().Set("Content-Type", "text/event-stream")
 	writer.Header().Set("Cache-Control", "no-cache")
 	writer.Header().Set("X-Accel-Buffering", "no")
@@ -40,7 +40,7 @@ func openEventStream(writer http.ResponseWriter, interval time.Duration) *eventS
 
 	stream.mutex.Lock()
 	defer stream.mutex.Unlock()
-	stream.heartbeatTimer = time.AfterFunc(interval, func() { stream.sendHeartbeat(interval) })
+	stream.heartbeatTimer = time.AfterFunc(heartbeatInterval, stream.sendHeartbeat)
 	return stream
 }
 
@@ -59,11 +59,11 @@ func (s *eventStream) stopHeartbeats() {
 	}
 }
 
-func (s *eventStream) sendHeartbeat(interval time.Duration) {
+func (s *eventStream) sendHeartbeat() {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	if s.heartbeatTimer != nil && s.writeEventLocked("heartbeat", api.ChatHeartbeatEvent{}) == nil {
-		s.heartbeatTimer.Reset(interval)
+		s.heartbeatTimer.Reset(heartbeatInterval)
 	}
 }
 

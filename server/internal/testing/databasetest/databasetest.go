@@ -38,18 +38,24 @@ func CreateURL(t testing.TB) string {
 // Open returns a new, migrated database that is dropped when the test ends.
 func Open(t testing.TB) *database.Database {
 	t.Helper()
-	db, err := database.Open(t.Context(), CreateURL(t), PoolSize)
+	return Connect(t, CreateURL(t))
+}
+
+// Connect opens and migrates the database at databaseURL, and closes the pool when the test ends.
+func Connect(t testing.TB, databaseURL string) *database.Database {
+	t.Helper()
+	db, err := database.Open(t.Context(), databaseURL, PoolSize)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, db.Pool.Close()) })
 	return db
 }
 
-// CountRows returns the number of rows in table.
+// CountRows returns the number of rows in table, whose name may be followed by a WHERE clause.
 func CountRows(t testing.TB, db *database.Database, table string) int {
 	t.Helper()
-	var rowCount int64
-	require.NoError(t, db.ORM.Table(table).Count(&rowCount).Error)
-	return int(rowCount)
+	var rowCount int
+	require.NoError(t, db.Pool.QueryRowContext(t.Context(), "SELECT count(*) FROM "+table).Scan(&rowCount))
+	return rowCount
 }
 
 func executeStatement(t testing.TB, databaseURL, statement string) {

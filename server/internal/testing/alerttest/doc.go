@@ -1,0 +1,2 @@
+// Package alerttest records alerts in place of a mail relay.
+package alerttest
