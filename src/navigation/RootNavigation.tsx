@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
+import { useUncaughtErrorReporting } from '../../libs/core/diagnostics/useUncaughtErrorReporting';
 import { useOnResume } from '../../libs/core/hooks/useOnResume';
 import { useAppDispatch, useAppSelector } from '../../libs/redux/hooks';
 import { sendPendingPurge } from '../../libs/redux/thunks/privacyThunks';
@@ -24,6 +25,7 @@ export function RootNavigation(): ReactElement {
     };
   }, [colors, isDark]);
 
+  useUncaughtErrorReporting();
   useOnResume(() => dispatch(sendPendingPurge()));
 
   return (

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AboutScreen } from '../../screens/About/AboutScreen';
+import { LicencesScreen } from '../../screens/About/LicencesScreen';
 import { ComingSoonScreen } from '../../screens/ComingSoon/ComingSoonScreen';
 import { HoroscopeScreen } from '../../screens/Horoscope/HoroscopeScreen';
 import { KundliListScreen } from '../../screens/Kundli/KundliListScreen';
@@ -21,6 +22,7 @@ export type TodayStackParams = {
   ComingSoon: undefined;
   Settings: undefined;
   About: undefined;
+  Licences: undefined;
 };
 
 const Stack = createNativeStackNavigator<TodayStackParams>();
@@ -37,6 +39,7 @@ export function TodayStack(): ReactElement {
       <Stack.Screen name="ComingSoon" component={ComingSoonScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>
   );
 }
