@@ -46,6 +46,7 @@ func Run(settings config.Config, dependencies Dependencies) error {
 		if err != nil {
 			return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
 		}
+		slog.Info("serving metrics", "address", metricsListener.Addr().String())
 		prometheus.MustRegister(collectors.NewDBStatsCollector(db.Pool, "udaya"))
 		group.Go(func() error { return serveHTTP(ctx, metricsListener, promhttp.Handler()) })
 	}

@@ -48,6 +48,7 @@ func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler)
 	case <-ctx.Done():
 	}
 
+	slog.Info("draining", "address", listener.Addr().String())
 	drainCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), drainTimeout)
 	defer cancel()
 	err := server.Shutdown(drainCtx)

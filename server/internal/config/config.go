@@ -96,28 +96,28 @@ func Parse(variables map[string]string) (Config, error) {
 // ValidateProduction reports the settings that only the dev entry can run without.
 func (c Config) ValidateProduction() error {
 	return errors.Join(
-		require(c.Assistant.BaseURL != "", "ASSISTANT_BASE_URL is required"),
-		require(c.SMTP.Host != "", "SMTP_HOST is required"),
-		require(c.AppStore.BundleID != "" || c.GooglePlay.PackageName != "",
+		checkRule(c.Assistant.BaseURL != "", "ASSISTANT_BASE_URL is required"),
+		checkRule(c.SMTP.Host != "", "SMTP_HOST is required"),
+		checkRule(c.AppStore.BundleID != "" || c.GooglePlay.PackageName != "",
 			"APP_STORE_BUNDLE_ID or GOOGLE_PLAY_PACKAGE_NAME is required"),
 	)
 }
 
 func (c Config) validate() error {
 	return errors.Join(
-		require(len(c.JWTKey) >= minJWTKeyLength,
+		checkRule(len(c.JWTKey) >= minJWTKeyLength,
 			"JWT_KEY must have at least %d bytes, received %d", minJWTKeyLength, len(c.JWTKey)),
-		requirePositive("DATABASE_POOL_SIZE", c.DatabasePoolSize),
-		requirePositive("RATE_LIMIT_PER_MINUTE", c.RateLimitPerMinute),
-		requirePositive("NEW_INSTALL_LIMIT_PER_HOUR", c.NewInstallLimitPerHour),
-		requirePositive("DAILY_FREE_MESSAGE_BUDGET", c.DailyFreeMessageBudget),
+		checkPositive("DATABASE_POOL_SIZE", c.DatabasePoolSize),
+		checkPositive("RATE_LIMIT_PER_MINUTE", c.RateLimitPerMinute),
+		checkPositive("NEW_INSTALL_LIMIT_PER_HOUR", c.NewInstallLimitPerHour),
+		checkPositive("DAILY_FREE_MESSAGE_BUDGET", c.DailyFreeMessageBudget),
 		c.Assistant.validate(),
-		require(c.SMTP.Host == "" || (c.SMTP.From != "" && len(c.SMTP.To) > 0),
+		checkRule(c.SMTP.Host == "" || (c.SMTP.From != "" && len(c.SMTP.To) > 0),
 			"SMTP_HOST requires SMTP_FROM and SMTP_TO"),
-		require(c.AppStore.BundleID == "" || c.AppStore.isComplete(),
-			"APP_STORE_BUNDLE_ID requires APP_STORE_APP_ID, _PRODUCT_ID, _ISSUER_ID, _KEY_ID, "+
-				"_PRIVATE_KEY_FILE and _ROOT_CERTIFICATE_FILE"),
-		require(c.GooglePlay.PackageName == "" || (c.GooglePlay.ProductID != "" && c.GooglePlay.ServiceAccountFile != ""),
+		checkRule(c.AppStore.BundleID == "" || c.AppStore.isComplete(),
+			"APP_STORE_BUNDLE_ID requires APP_STORE_APP_ID, APP_STORE_PRODUCT_ID, APP_STORE_ISSUER_ID, "+
+				"APP_STORE_KEY_ID, APP_STORE_PRIVATE_KEY_FILE and APP_STORE_ROOT_CERTIFICATE_FILE"),
+		checkRule(c.GooglePlay.PackageName == "" || (c.GooglePlay.ProductID != "" && c.GooglePlay.ServiceAccountFile != ""),
 			"GOOGLE_PLAY_PACKAGE_NAME requires GOOGLE_PLAY_PRODUCT_ID and GOOGLE_PLAY_SERVICE_ACCOUNT_FILE"),
 	)
 }
@@ -129,10 +129,10 @@ func (a Assistant) validate() error {
 	baseURL, err := url.Parse(a.BaseURL)
 	isHTTP := err == nil && (baseURL.Scheme == "http" || baseURL.Scheme == "https") && baseURL.Host != ""
 	return errors.Join(
-		require(isHTTP, "ASSISTANT_BASE_URL must be an http or https URL, such as http://localhost:11434/v1"),
-		require(a.Model != "", "ASSISTANT_BASE_URL requires ASSISTANT_MODEL"),
-		requirePositive("ASSISTANT_MAX_TOKENS", a.MaxTokens),
-		requirePositive("ASSISTANT_IDLE_TIMEOUT", a.IdleTimeout),
+		checkRule(isHTTP, "ASSISTANT_BASE_URL must be an http or https URL, such as http://localhost:11434/v1"),
+		checkRule(a.Model != "", "ASSISTANT_BASE_URL requires ASSISTANT_MODEL"),
+		checkPositive("ASSISTANT_MAX_TOKENS", a.MaxTokens),
+		checkPositive("ASSISTANT_IDLE_TIMEOUT", a.IdleTimeout),
 	)
 }
 
@@ -141,11 +141,11 @@ func (a AppStore) isComplete() bool {
 		a.PrivateKeyFile != "" && a.RootCertificateFile != ""
 }
 
-func requirePositive[T int | time.Duration](name string, value T) error {
-	return require(value > 0, "%s must be positive, received %v", name, value)
+func checkPositive[T int | time.Duration](name string, value T) error {
+	return checkRule(value > 0, "%s must be positive, received %v", name, value)
 }
 
-func require(isSatisfied bool, format string, arguments ...any) error {
+func checkRule(isSatisfied bool, format string, arguments ...any) error {
 	if isSatisfied {
 		return nil
 	}

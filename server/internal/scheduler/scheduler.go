@@ -100,6 +100,8 @@ func (s *Scheduler) runExclusively(ctx context.Context, job Job) (hasRun bool, e
 	if !hasLock {
 		return false, nil
 	}
+	// PostgreSQL ends a closed session asynchronously, so an immediate second run needs this unlock.
+	defer func() { _, _ = session.Exec(ctx, "SELECT pg_advisory_unlock_all()") }()
 
 	defer func() {
 		if value := recover(); value != nil {

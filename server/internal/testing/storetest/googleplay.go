@@ -44,6 +44,8 @@ type GooglePlay struct {
 	Variables map[string]string
 	// IsDown makes every API call fail with 503, and IsAcknowledgementDown only acknowledgements.
 	IsDown, IsAcknowledgementDown atomic.Bool
+	// AcknowledgementCount counts the acknowledgements that succeeded.
+	AcknowledgementCount atomic.Int32
 
 	accountKey         *rsa.PrivateKey
 	purchasesByToken   sync.Map
@@ -134,6 +136,7 @@ func (s *GooglePlay) handleAcknowledgement(writer http.ResponseWriter, request *
 	}
 	if _, isFound := s.findPurchase(writer, request, token); isFound {
 		s.acknowledgedTokens.Store(token, true)
+		s.AcknowledgementCount.Add(1)
 	}
 }
 
