@@ -1,0 +1,87 @@
+import {
+  applyStatus,
+  isRunning,
+  type Playback,
+} from '../../core/playback/playback';
+import type { AudioStatus } from '../../core/services';
+import { selectTrack } from '../reducers/librarySlice';
+import {
+  playbackChanged,
+  playbackPaused,
+  sleepTimerChanged,
+} from '../reducers/playerSlice';
+import type { AppThunk } from '../store';
+import {
+  failPlayback,
+  pausePlayback,
+  recordListening,
+  resumePlayback,
+  seekPlayback,
+  startPlayback,
+  updateLooping,
+} from './playerThunks';
+
+const RECORDING_INTERVAL_SEC = 5;
+
+/** Plays the next track of the quick pick, or ends playback. */
+function finishTrack({ queue, loopCount }: Playback): AppThunk {
+  return (dispatch, getState, { services: { audio, haptics } }) => {
+    if (loopCount > 1) {
+      haptics.trigger('notificationSuccess');
+    }
+    const [nextTrackId, ...nextTrackIds] = queue?.nextTrackIds ?? [];
+    const nextTrack = selectTrack(getState(), nextTrackId);
+    if (queue && nextTrack) {
+      dispatch(startPlayback(nextTrack, { ...queue, nextTrackIds }));
+    } else {
+      audio.stop();
+      dispatch(sleepTimerChanged(null));
+    }
+  };
+}
+
+/**
+ * Counts repetitions and listening time, and ends the sleep timer. It runs on the player's events,
+ * which continue in the background while JavaScript timers are suspended.
+ */
+export function handleAudioStatus(status: AudioStatus): AppThunk {
+  return (dispatch, getState, { services: { clock, connectivity } }) => {
+    const { playback: previous, sleepTimer } = getState().player;
+    if (previous && status.error) {
+      const code = connectivity.isOnline() ? 'unavailable' : 'offline';
+      return dispatch(failPlayback(previous.track, code));
+    }
+    if (!previous?.isSourceLoaded) {
+      return;
+    }
+    const instantMs = clock.getTime();
+    const playback = applyStatus(previous, status, instantMs);
+    dispatch(playbackChanged(playback));
+    if (
+      playback.unrecordedSec >= RECORDING_INTERVAL_SEC ||
+      !isRunning(playback)
+    ) {
+      dispatch(recordListening());
+    }
+    if (playback.completedCount !== previous.completedCount) {
+      dispatch(updateLooping());
+    }
+
+    const hasTimerEnded = sleepTimer !== null && sleepTimer.endsAt <= instantMs;
+    if (hasTimerEnded) {
+      dispatch(sleepTimerChanged(null));
+    }
+    if (playback.phase === 'finished') {
+      dispatch(
+        finishTrack(hasTimerEnded ? { ...playback, queue: null } : playback),
+      );
+    } else if (hasTimerEnded && isRunning(previous)) {
+      dispatch(pausePlayback());
+    } else if (status.didFinish) {
+      // The loop count was raised too late for the player to loop by itself.
+      dispatch(playbackPaused());
+      dispatch(seekPlayback(0));
+      dispatch(resumePlayback());
+    }
+  };
+}
