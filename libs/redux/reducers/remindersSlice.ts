@@ -1,19 +1,87 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import {
+  type Reminder,
+  type ReminderOfKind,
+  reminderSchema,
+} from '../../core/reminders/reminder';
 import type { SlicePersistence } from '../persistence/persistSlice';
 
-const stateSchema = z.object({});
+const stateSchema = z.object({ reminders: z.array(reminderSchema) });
 
-const initialState: z.infer<typeof stateSchema> = {};
+type RemindersState = z.infer<typeof stateSchema>;
+type RoutineReminder = ReminderOfKind<'routine'>;
+
+const initialState: RemindersState = { reminders: [] };
+
+function getRoutineReminderId(routineItemId: string): string {
+  return `routine:${routineItemId}`;
+}
+
+function upsertReminder(state: RemindersState, reminder: Reminder): void {
+  const index = state.reminders.findIndex(({ id }) => id === reminder.id);
+  state.reminders[index === -1 ? state.reminders.length : index] = reminder;
+}
+
+function deleteReminder(state: RemindersState, reminderId: string): void {
+  state.reminders = state.reminders.filter(({ id }) => id !== reminderId);
+}
 
 export const remindersSlice = createSlice({
   name: 'reminders',
   initialState,
-  reducers: {},
+  reducers: {
+    /** Adds the reminder, or replaces the one with its ID. */
+    reminderSaved(state, { payload }: PayloadAction<Reminder>) {
+      upsertReminder(state, payload);
+    },
+    reminderDeleted(state, { payload }: PayloadAction<Reminder['id']>) {
+      deleteReminder(state, payload);
+    },
+    /** Sets and enables the one daily reminder of a routine item. */
+    routineReminderSaved(
+      state,
+      {
+        payload,
+      }: PayloadAction<
+        Pick<RoutineReminder, 'routineItemId' | 'title' | 'time'>
+      >,
+    ) {
+      upsertReminder(state, {
+        ...payload,
+        id: getRoutineReminderId(payload.routineItemId),
+        kind: 'routine',
+        leadMinutes: 0,
+        isEnabled: true,
+      });
+    },
+    routineReminderDeleted(
+      state,
+      { payload: routineItemId }: PayloadAction<string>,
+    ) {
+      deleteReminder(state, getRoutineReminderId(routineItemId));
+    },
+  },
+  selectors: {
+    selectReminders: state => state.reminders,
+    selectRoutineReminder: (state, routineItemId: string) =>
+      state.reminders.find(
+        (reminder): reminder is RoutineReminder =>
+          reminder.id === getRoutineReminderId(routineItemId),
+      ),
+  },
 });
 
 export const remindersPersistence: SlicePersistence = {
   version: 1,
   schema: stateSchema,
 };
+export const {
+  reminderSaved,
+  reminderDeleted,
+  routineReminderSaved,
+  routineReminderDeleted,
+} = remindersSlice.actions;
+export const { selectReminders, selectRoutineReminder } =
+  remindersSlice.selectors;
