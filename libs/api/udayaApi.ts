@@ -49,5 +49,7 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
 /** The server's JSON API. Each feature adds its endpoints with `injectEndpoints`. */
 export const udayaApi = createApi({
   baseQuery: sendRequest,
+  // Responses that outlive their screen are kept by the slices, which also store them.
+  keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });

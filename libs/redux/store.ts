@@ -51,6 +51,9 @@ export function createAppStore(services: Services): {
         serializableCheck: false,
         immutableCheck: false,
       }).concat(udayaApi.middleware),
+    // The default waits for an animation frame, which never comes in the background.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   return { store, persistor: persistStore(store) };
 }
