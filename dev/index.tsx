@@ -2,10 +2,12 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '../App';
+import { addDebugTools } from './debug/addDebugTools';
 import { loadPreviewFonts } from './previewFonts';
 import { createPreviewServices } from './services/createPreviewServices';
 
-const services = createPreviewServices();
+const previewServices = createPreviewServices();
+const services = addDebugTools(previewServices, previewServices.billing);
 window.udaya = services;
 
 void loadPreviewFonts().then(() => {

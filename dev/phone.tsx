@@ -7,6 +7,7 @@ import { systemClock } from '../src/services/clock';
 import { createNativeServices } from '../src/services/createNativeServices';
 import { nativeDevice } from '../src/services/device';
 import { keychainStorage } from '../src/services/secureStorage';
+import { addDebugTools } from './debug/addDebugTools';
 import { getDevApiBaseUrl } from './services/devApiBaseUrl';
 import { createFakeBilling } from './services/fakeBilling';
 
@@ -16,9 +17,9 @@ const billing = createFakeBilling({
   device: nativeDevice,
   secureStorage: keychainStorage,
 });
-const services = createNativeServices({
-  apiBaseUrl: getDevApiBaseUrl(bundleUrl),
+const services = addDebugTools(
+  createNativeServices({ apiBaseUrl: getDevApiBaseUrl(bundleUrl), billing }),
   billing,
-});
+);
 
 registerRootComponent(() => <App services={services} />);
