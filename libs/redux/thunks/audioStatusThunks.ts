@@ -4,7 +4,6 @@ import {
   type Playback,
 } from '../../core/playback/playback';
 import type { AudioStatus } from '../../core/services';
-import { selectTrack } from '../reducers/librarySlice';
 import {
   playbackChanged,
   playbackPaused,
@@ -14,26 +13,25 @@ import type { AppThunk } from '../store';
 import {
   failPlayback,
   pausePlayback,
+  playNextTrack,
   recordListening,
   resumePlayback,
   seekPlayback,
-  startPlayback,
   updateLooping,
 } from './playerThunks';
 
 const RECORDING_INTERVAL_SEC = 5;
 
-/** Plays the next track of the quick pick, or ends playback. */
-function finishTrack({ queue, loopCount }: Playback): AppThunk {
-  return (dispatch, getState, { services: { audio, haptics } }) => {
+/** Plays the next track of the quick pick, unless `hasTimerEnded`, or else releases the player. */
+function finishTrack(
+  { loopCount }: Playback,
+  hasTimerEnded: boolean,
+): AppThunk {
+  return (dispatch, _getState, { services: { audio, haptics } }) => {
     if (loopCount > 1) {
       haptics.trigger('notificationSuccess');
     }
-    const [nextTrackId, ...nextTrackIds] = queue?.nextTrackIds ?? [];
-    const nextTrack = selectTrack(getState(), nextTrackId);
-    if (queue && nextTrack) {
-      dispatch(startPlayback(nextTrack, { ...queue, nextTrackIds }));
-    } else {
+    if (hasTimerEnded || !dispatch(playNextTrack())) {
       audio.stop();
       dispatch(sleepTimerChanged(null));
     }
@@ -72,9 +70,7 @@ export function handleAudioStatus(status: AudioStatus): AppThunk {
       dispatch(sleepTimerChanged(null));
     }
     if (playback.phase === 'finished') {
-      dispatch(
-        finishTrack(hasTimerEnded ? { ...playback, queue: null } : playback),
-      );
+      dispatch(finishTrack(playback, hasTimerEnded));
     } else if (hasTimerEnded && isRunning(previous)) {
       dispatch(pausePlayback());
     } else if (status.didFinish) {

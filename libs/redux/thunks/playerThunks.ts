@@ -153,6 +153,20 @@ export function playTrack(track: Track): AppThunk<Promise<void>> {
     );
 }
 
+/** Starts the next track of the quick pick. Returns false when there is none. */
+export function playNextTrack(): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const queue = getState().player.playback?.queue;
+    const [trackId, ...nextTrackIds] = queue?.nextTrackIds ?? [];
+    const track = selectTrack(getState(), trackId);
+    if (!queue || !track) {
+      return false;
+    }
+    dispatch(startPlayback(track, { ...queue, nextTrackIds }));
+    return true;
+  };
+}
+
 export function pausePlayback(): AppThunk {
   return (dispatch, getState, { services: { audio } }) => {
     const isSourceLoaded = getState().player.playback?.isSourceLoaded;

@@ -13,10 +13,9 @@ import { refreshInstallStatus } from './installThunks';
 /** `unverified` means that the server was unreachable, and `rejected` that it refused the receipt. */
 type VerificationOutcome = 'premium' | 'not_found' | 'unverified' | 'rejected';
 
+export type RestoreOutcome = VerificationOutcome | 'store_unavailable';
 export type BillingOutcome =
-  | VerificationOutcome
-  | Exclude<PurchaseResult['status'], 'purchased'>
-  | 'store_unavailable';
+  RestoreOutcome | Exclude<PurchaseResult['status'], 'purchased'>;
 
 /** Waits for running requests first, because a repeated query would share their earlier response. */
 function refreshQuota(): AppThunk<Promise<void>> {
@@ -63,7 +62,7 @@ export function verifyPurchases(
 }
 
 /** Verifies the purchases that the store holds, without a prompt. */
-export function syncPurchases(): AppThunk<Promise<BillingOutcome>> {
+export function syncPurchases(): AppThunk<Promise<RestoreOutcome>> {
   return (dispatch, _getState, { services }) =>
     services.billing.getStatus().then(
       ({ purchases }) => dispatch(verifyPurchases(purchases)),
@@ -71,7 +70,7 @@ export function syncPurchases(): AppThunk<Promise<BillingOutcome>> {
     );
 }
 
-export function restorePurchases(): AppThunk<Promise<BillingOutcome>> {
+export function restorePurchases(): AppThunk<Promise<RestoreOutcome>> {
   return (dispatch, _getState, { services }) =>
     services.billing.restorePurchases().then(
       purchases => dispatch(verifyPurchases(purchases)),

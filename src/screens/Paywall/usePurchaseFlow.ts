@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useIsPremium } from '../../../libs/core/hooks/useIsPremium';
+import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
+import {
+  type BillingOutcome,
+  purchasePremium,
+  restorePurchases,
+  syncPurchases,
+} from '../../../libs/redux/thunks/subscriptionThunks';
+
+const BILLING_ACTIONS = {
+  purchase: purchasePremium,
+  restore: restorePurchases,
+  verify: syncPurchases,
+};
+
+type BillingAction = keyof typeof BILLING_ACTIONS;
+
+export interface PurchaseFlow {
+  runningAction: BillingAction | null;
+  /** The result of the last action. */
+  outcome: BillingOutcome | null;
+  hasUnverifiedPurchase: boolean;
+  runAction: (action: BillingAction) => void;
+}
+
+/** Calls `onUnlock` once premium begins, whether through `runAction` or a purchase that arrives later. */
+export function usePurchaseFlow(onUnlock: () => void): PurchaseFlow {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isPremium = useIsPremium();
+  const hasUnverifiedPurchase = useAppSelector(
+    state => state.subscription.hasUnverifiedPurchase,
+  );
+  const [wasPremium] = useState(isPremium);
+  const [runningAction, setRunningAction] = useState<BillingAction | null>(
+    null,
+  );
+  const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
+
+  const isUnlocked = isPremium && (!wasPremium || outcome === 'premium');
+  const handleUnlock = useEffectEvent(onUnlock);
+  useEffect(() => {
+    if (isUnlocked && isFocused) {
+      handleUnlock();
+    }
+  }, [isUnlocked, isFocused]);
+
+  async function runAction(action: BillingAction): Promise<void> {
+    if (runningAction) {
+      return;
+    }
+    setRunningAction(action);
+    setOutcome(null);
+    setOutcome(await dispatch(BILLING_ACTIONS[action]()));
+    setRunningAction(null);
+  }
+
+  return { runningAction, outcome, hasUnverifiedPurchase, runAction };
+}
