@@ -41,6 +41,15 @@ const TEXT_VARIANTS = {
 } as const satisfies Record<string, Record<'latin' | 'devanagari', FontMetrics>>;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Headings grow less than body text, so that a long word still fits on a line. */
+export const MAX_TEXT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.2,
+  display: 1.35,
+  headline: 1.6,
+  lyrics: 1.5,
+  verse: 1.6,
+};
+
 const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
 
 /** Returns the font and metrics of `variant` for the script that `text` is written in. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../../styles';
+import { type ColorName, useTheme } from '../../styles';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
@@ -33,6 +33,16 @@ export function ListRow({
   onLongPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { isLargeText } = useTheme();
+  const valueText = !!value && (
+    <AppText
+      variant="bodySmall"
+      color="textSecondary"
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const hasChevron = onPress && trailing === undefined && !controls;
   const content = (
     <>
@@ -46,17 +56,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isLargeText && valueText}
       </View>
-      {!!value && (
-        <AppText
-          variant="bodySmall"
-          color="textSecondary"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueText}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-right" size={20} color="textSecondary" />
@@ -96,7 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  value: { maxWidth: '45%', marginRight: -8 },
+  value: { maxWidth: '45%', marginRight: -8, textAlign: 'right' },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

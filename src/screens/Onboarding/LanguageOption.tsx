@@ -28,7 +28,7 @@ export function LanguageOption({
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selected]}
     >
-      <View>
+      <View style={styles.text}>
         <AppText variant="title" color="onArtwork">
           {LANGUAGE_NAMES[language]}
         </AppText>
@@ -44,7 +44,7 @@ export function LanguageOption({
 const useStyles = createThemedStyles(({ colors }) => ({
   option: {
     flexGrow: 1,
-    minWidth: '45%',
+
     minHeight: 76,
     flexDirection: 'row',
     alignItems: 'center',
@@ -57,5 +57,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: 'transparent',
     backgroundColor: colors.artworkSurface,
   },
+  text: { flex: 1 },
   selected: { borderColor: colors.artworkAccent },
 }));

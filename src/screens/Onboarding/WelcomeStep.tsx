@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { Button } from '../../../libs/components/Button/Button';
+import { Grid } from '../../../libs/components/Grid/Grid';
 import { LightStatusBar } from '../../../libs/components/Screen/LightStatusBar';
 import { SunriseScene } from '../../../libs/components/Sky/SunriseScene';
 import { useLanguage } from '../../../libs/core/hooks/useLanguage';
@@ -54,13 +55,13 @@ export function WelcomeStep({
           {t('onboarding.tagline')}
         </AppText>
       </SunriseScene>
-      <View style={[styles.ground, { paddingBottom: bottom + 20 }]}>
+      <View style={[styles.ground, { paddingTop: height * 0.05, paddingBottom: bottom + 20 }]}>
         <AppText variant="bodySmall" color="onArtworkSecondary" align="center">
           {LANGUAGES.map(option =>
             getI18n(option).t('onboarding.chooseLanguage'),
           ).join(' · ')}
         </AppText>
-        <View role="radiogroup" style={styles.languages}>
+        <Grid role="radiogroup" columnCount={2} gap={12}>
           {LANGUAGES.map(option => (
             <LanguageOption
               key={option}
@@ -68,11 +69,10 @@ export function WelcomeStep({
               isSelected={option === language}
               onSelect={() => dispatch(settingsChanged({ language: option }))}
             />
-          ))}
-        </View>
+          ))}</Grid>
         <Button
           label={t('onboarding.begin')}
-          variant="artwork"
+          variant="artwork" style={styles.beginButton}
           onPress={() => {
             dispatch(settingsChanged({ language }));
             navigation.navigate('LocationStep');
@@ -87,8 +87,8 @@ const styles = StyleSheet.create({
   screen: { backgroundColor: SKY_PALETTES.sunrise.ground },
   content: { flexGrow: 1 },
   scene: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 24 },
-  ground: { gap: 14, paddingHorizontal: 24, paddingTop: 52 },
-  languages: {
+  ground: { gap: 14, paddingHorizontal: 24 },
+  beginButton: { marginTop: 8 },
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 12,

@@ -8,7 +8,7 @@ import { IconBox } from '../../../libs/components/Icon/IconBox';
 import { ListRow } from '../../../libs/components/List/ListRow';
 import { useFormatters } from '../../../libs/core/hooks/useFormatters';
 import type { TimeSpan } from '../../../libs/panchang';
-import type { Tone } from '../../../libs/styles';
+import { type Tone, useTheme } from '../../../libs/styles';
 
 interface SpanRowProps {
   title: string;
@@ -30,6 +30,7 @@ export function SpanRow({
 }: SpanRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimeWithDay } = useFormatters();
+  const { isLargeText } = useTheme();
   const startText = t('panchang.from', {
     time: formatTimeWithDay(span.start, date),
   });
@@ -38,17 +39,19 @@ export function SpanRow({
     <ListRow
       aria-label={`${title}, ${subtitle}, ${startText} ${endText}`}
       title={title}
-      subtitle={subtitle}
+      subtitle={isLargeText ? `${subtitle}\n${startText} ${endText}` : subtitle}
       leading={<IconBox name={icon} tone={tone} />}
       trailing={
-        <View style={styles.times}>
-          <AppText variant="label" align="right">
-            {startText}
-          </AppText>
-          <AppText variant="bodySmall" color="textSecondary" align="right">
-            {endText}
-          </AppText>
-        </View>
+        !isLargeText && (
+          <View style={styles.times}>
+            <AppText variant="label" align="right">
+              {startText}
+            </AppText>
+            <AppText variant="bodySmall" color="textSecondary" align="right">
+              {endText}
+            </AppText>
+          </View>
+        )
       }
     />
   );

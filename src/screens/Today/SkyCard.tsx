@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { Card } from '../../../libs/components/Card/Card';
 import { Icon } from '../../../libs/components/Icon/Icon';
-import { SkyBackground } from '../../../libs/components/Sky/SkyBackground';
+import { Stars } from '../../../libs/components/Sky/Stars';
 import { getSkyName } from '../../../libs/core/calendar/dayProgress';
 import { useCurrentMinute } from '../../../libs/core/hooks/useClock';
 import { useFormatters } from '../../../libs/core/hooks/useFormatters';
@@ -25,6 +26,10 @@ export function SkyCard({ day, onOpenPanchang }: SkyCardProps): ReactElement {
   const { formatTime, formatDuration } = useFormatters();
   const nowMs = useCurrentMinute();
   const sky = getSkyName(day, nowMs);
+  const {
+    stops: [zenith, upperSky, lowerSky, horizon],
+    ground,
+  } = SKY_PALETTES[sky];
   const sunrise = formatTime(day.sunrise);
   const sunset = formatTime(day.sunset);
   const daylight = t('today.daylight', {
@@ -32,14 +37,24 @@ export function SkyCard({ day, onOpenPanchang }: SkyCardProps): ReactElement {
   });
   return (
     <Card style={styles.card}>
-      <SkyBackground sky={sky}>
-        <SkyHeading day={day} nowMs={nowMs} />
-        <SunArc day={day} nowMs={nowMs} sky={sky} />
-      </SkyBackground>
+      {/* Two gradients keep the heading on the dark upper sky at any text size. */}
+      <View>
+        <LinearGradient colors={[zenith, upperSky]}>
+          <SkyHeading day={day} nowMs={nowMs} />
+        </LinearGradient>
+        <LinearGradient
+          colors={[upperSky, lowerSky, horizon]}
+          locations={[0, 0.62, 1]}
+          style={styles.lowerSky}
+        >
+          <SunArc day={day} nowMs={nowMs} sky={sky} />
+        </LinearGradient>
+        {sky === 'night' && <Stars />}
+      </View>
       <View
         accessible
         aria-label={t('today.sunTimes', { sunrise, sunset, daylight })}
-        style={[styles.ground, { backgroundColor: SKY_PALETTES[sky].ground }]}
+        style={[styles.ground, { backgroundColor: ground }]}
       >
         <Icon name="weather-sunset-up" size={18} color="artworkAccent" />
         <AppText variant="value" color="onArtwork" style={styles.time}>
@@ -49,6 +64,7 @@ export function SkyCard({ day, onOpenPanchang }: SkyCardProps): ReactElement {
           variant="caption"
           color="onArtworkSecondary"
           align="center"
+          maxFontSizeMultiplier={1.3}
           style={styles.daylight}
         >
           {daylight}
@@ -70,6 +86,7 @@ export function SkyCard({ day, onOpenPanchang }: SkyCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 0, borderRadius: RADII.hero, overflow: 'hidden' },
+  lowerSky: { marginTop: -1 },
   ground: {
     minHeight: 44,
     flexDirection: 'row',

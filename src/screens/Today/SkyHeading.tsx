@@ -80,7 +80,11 @@ export function SkyHeading({ day, nowMs }: SkyHeadingProps): ReactElement {
           size={42}
           isSouthernHemisphere={city.lat < 0}
         />
-        <AppText variant="caption" color="onArtworkSecondary">
+        <AppText
+          variant="caption"
+          color="onArtworkSecondary"
+          maxFontSizeMultiplier={1.3}
+        >
           {t('today.moonLit', { percent })}
         </AppText>
       </View>
@@ -95,7 +99,6 @@ const styles = StyleSheet.create({
     paddingTop: 15,
     paddingLeft: 20,
     paddingRight: 16,
-    zIndex: 1,
   },
   text: { flex: 1 },
   moon: { alignItems: 'center', gap: 4, paddingTop: 5 },

@@ -37,7 +37,7 @@ export function Sun({ fraction, areaWidth }: SunProps): ReactElement {
   });
   return (
     <Animated.View style={[styles.anchor, position]}>
-      <Glow size={170} opacity={0.75} />
+      <Glow size={140} opacity={0.75} />
       <View style={styles.disc} />
     </Animated.View>
   );

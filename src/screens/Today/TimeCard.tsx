@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { Card } from '../../../libs/components/Card/Card';
 import type { IconName } from '../../../libs/components/Icon/Icon';
 import { IconBox } from '../../../libs/components/Icon/IconBox';
 import { RADII, type Tone, useTheme } from '../../../libs/styles';
+
+const MIN_SCREEN_WIDTH_WITH_ICON = 375;
 
 export interface TimeCardProps {
   icon: IconName;
@@ -27,6 +29,8 @@ export function TimeCard({
 }: TimeCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasRoomForIcon =
+    useWindowDimensions().width >= MIN_SCREEN_WIDTH_WITH_ICON;
   const caption = isInProgress ? t('today.inProgress', { label }) : label;
   return (
     <Card
@@ -37,7 +41,7 @@ export function TimeCard({
         isInProgress && { backgroundColor: colors[`${tone}Container`] },
       ]}
     >
-      <IconBox name={icon} tone={tone} size={32} />
+      {hasRoomForIcon && <IconBox name={icon} tone={tone} size={32} />}
       <View style={styles.text}>
         <AppText
           variant="caption"
