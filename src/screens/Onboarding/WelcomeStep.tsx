@@ -55,7 +55,12 @@ export function WelcomeStep({
           {t('onboarding.tagline')}
         </AppText>
       </SunriseScene>
-      <View style={[styles.ground, { paddingTop: height * 0.05, paddingBottom: bottom + 20 }]}>
+      <View
+        style={[
+          styles.ground,
+          { paddingTop: height * 0.05, paddingBottom: bottom + 20 },
+        ]}
+      >
         <AppText variant="bodySmall" color="onArtworkSecondary" align="center">
           {LANGUAGES.map(option =>
             getI18n(option).t('onboarding.chooseLanguage'),
@@ -69,10 +74,12 @@ export function WelcomeStep({
               isSelected={option === language}
               onSelect={() => dispatch(settingsChanged({ language: option }))}
             />
-          ))}</Grid>
+          ))}
+        </Grid>
         <Button
           label={t('onboarding.begin')}
-          variant="artwork" style={styles.beginButton}
+          variant="artwork"
+          style={styles.beginButton}
           onPress={() => {
             dispatch(settingsChanged({ language }));
             navigation.navigate('LocationStep');
@@ -89,9 +96,4 @@ const styles = StyleSheet.create({
   scene: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 24 },
   ground: { gap: 14, paddingHorizontal: 24 },
   beginButton: { marginTop: 8 },
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 12,
-    marginBottom: 8,
-  },
 });
