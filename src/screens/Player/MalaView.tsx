@@ -14,6 +14,7 @@ import { MINUTE_MS } from '../../../libs/panchang/time/units';
 import { useAppDispatch } from '../../../libs/redux/hooks';
 import { playNextTrack } from '../../../libs/redux/thunks/playerThunks';
 import { SCREEN_MARGIN } from '../../../libs/styles';
+import { useAddTrackToRoutine } from '../Routine/useAddTrackToRoutine';
 import { CurrentLinePanel } from './CurrentLinePanel';
 import { LoopSelector } from './LoopSelector';
 import { PlayerMala } from './PlayerMala';
@@ -53,6 +54,7 @@ interface MalaViewProps {
 export function MalaView({ track, onOpenLyrics }: MalaViewProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const addTrackToRoutine = useAddTrackToRoutine();
   const title = getLocalizedField(track, 'title', useLanguage());
   const queue = usePlaybackValue(playback => playback.queue, null);
   const categoryName = track.verseRef
@@ -78,6 +80,12 @@ export function MalaView({ track, onOpenLyrics }: MalaViewProps): ReactElement {
                 onPress={() => dispatch(playNextTrack())}
               />
             )}
+            <IconButton
+              icon="playlist-plus"
+              variant="artwork"
+              label={t('listen.player.addToRoutine')}
+              onPress={() => addTrackToRoutine({ id: track.id, title })}
+            />
           </>
         }
       />
