@@ -1,0 +1,125 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../libs/components/AppText/AppText';
+import { IconButton } from '../../../libs/components/Button/IconButton';
+import { AppTextInput } from '../../../libs/components/Form/AppTextInput';
+import { Field, useFieldFrame } from '../../../libs/components/Form/Field';
+import {
+  getQuestionLength,
+  isQuestionValid,
+  MAX_QUESTION_LENGTH,
+  truncateText,
+} from '../../../libs/core/chat/conversation';
+import { useIsOnline } from '../../../libs/core/hooks/useIsOnline';
+import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
+import { loadDraft, saveDraft } from '../../../libs/redux/thunks/draftThunks';
+import { createThemedStyles, RADII } from '../../../libs/styles';
+
+const COUNTER_THRESHOLD = 900;
+
+interface ComposerProps {
+  draftId: string;
+  /** Shown when no draft is saved under `draftId`. */
+  defaultText?: string;
+  /** Disables sending, not typing. */
+  isBlocked?: boolean;
+  onSend: (draft: string) => void;
+}
+
+/** The input and its send button. It alone subscribes to the draft, so a keystroke renders nothing else. */
+export function Composer({
+  draftId,
+  defaultText,
+  isBlocked = false,
+  onSend,
+}: ComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const draft = useAppSelector(state => state.chat.drafts[draftId] ?? '');
+  const [isFocused, setIsFocused] = useState(false);
+  const length = getQuestionLength(draft);
+  const limit = MAX_QUESTION_LENGTH;
+  const error =
+    length > limit
+      ? t('ask.composer.tooLong', { limit, excess: length - limit })
+      : undefined;
+  const frame = useFieldFrame({ hasError: !!error, isFocused });
+  const canSend = isQuestionValid(draft) && isOnline && !isBlocked;
+  const placeholder = t('ask.composer.placeholder');
+
+  useEffect(() => {
+    dispatch(loadDraft(draftId, defaultText));
+  }, [defaultText, dispatch, draftId]);
+
+  return (
+    <Field error={error}>
+      <View style={[frame, styles.frame]}>
+        <View style={styles.inputBox}>
+          {/* An invisible copy of the text sets the height, so that it also fits the placeholder and a restored draft. */}
+          <AppText aria-hidden style={styles.sizer}>
+            {`${truncateText(draft, limit) || placeholder}\u200b`}
+          </AppText>
+          <AppTextInput
+            multiline
+            aria-label={t('ask.composer.label')}
+            placeholder={placeholder}
+            value={draft}
+            style={styles.input}
+            onChangeText={text => dispatch(saveDraft(draftId, text))}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+          />
+        </View>
+        <View style={styles.sendButton}>
+          <IconButton
+            icon="arrow-up"
+            label={t('ask.composer.send')}
+            variant={canSend ? 'primary' : 'plain'}
+            isDisabled={!canSend}
+            onPress={() => onSend(draft)}
+          />
+        </View>
+      </View>
+      {length >= COUNTER_THRESHOLD && !error && (
+        <AppText variant="caption" color="textSecondary" align="right">
+          {t('ask.composer.length', { length, limit })}
+        </AppText>
+      )}
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, textScale }) => {
+  const text = {
+    fontSize: 16 * textScale,
+    lineHeight: 24 * textScale,
+    paddingTop: 13,
+    paddingBottom: 13,
+  };
+  return {
+    frame: {
+      alignItems: 'flex-end',
+      paddingLeft: 18,
+      paddingRight: 5,
+      borderRadius: RADII.hero,
+    },
+    inputBox: { flex: 1, maxHeight: 146, overflow: 'hidden' },
+    sizer: { ...text, opacity: 0 },
+    input: {
+      ...text,
+      position: 'absolute',
+      width: '100%',
+      height: '100%',
+      textAlignVertical: 'top',
+    },
+    sendButton: {
+      marginVertical: 5,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.surfaceMuted,
+    },
+  };
+});
