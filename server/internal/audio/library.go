@@ -37,9 +37,6 @@ type Library struct {
 // LoadLibrary reads the catalog from contentFiles, and checks that audioFiles has a file for every track.
 func LoadLibrary(contentFiles fs.FS, audioFiles afero.Fs) (*Library, error) {
 	source, err := content.ReadJSON[json.RawMessage](contentFiles, catalogPath)
-	if errors.Is(err, fs.ErrNotExist) {
-		source, err = json.RawMessage(`{"catalogVersion":0,"tracks":[]}`), nil
-	}
 	if err != nil {
 		return nil, err
 	}
