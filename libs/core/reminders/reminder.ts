@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { FESTIVAL_EVENT_KINDS } from '../festivals/festivalEvents';
+
 export const DAY_LEAD_MINUTES = 24 * 60;
-export const MAX_TITLE_LENGTH = 80;
 
 const dateSchema = z.iso.date();
 /** `HH:mm` on the wall clock of the profile's city. */
@@ -13,7 +14,7 @@ const baseSchema = z.object({
   isEnabled: z.boolean(),
 });
 
-export const personalTithiSchema = z.object({
+const personalTithiSchema = z.object({
   kind: z.enum(['birthday', 'shraddha']),
   amantaMonth: z.int().min(1).max(12),
   tithiIndex: z.int().min(1).max(30),
@@ -24,14 +25,7 @@ export const reminderSchema = z.discriminatedUnion('kind', [
   baseSchema.extend({
     kind: z.literal('festival'),
     festivalId: z.string(),
-    eventKind: z.enum([
-      'fast',
-      'puja',
-      'observance',
-      'sunset',
-      'moonrise',
-      'parana',
-    ]),
+    eventKind: z.enum(FESTIVAL_EVENT_KINDS),
     /** The date of one occurrence, or null for every occurrence. */
     date: dateSchema.nullable(),
   }),
@@ -69,5 +63,13 @@ export function isDailyReminder(reminder: Reminder): boolean {
   return (
     reminder.kind === 'routine' ||
     (reminder.kind === 'rahukaal' && reminder.date === null)
+  );
+}
+
+/** Returns a key that two reminders share when they differ only in `id` and `isEnabled`. */
+export function getRuleKey(reminder: Reminder): string {
+  // Parsing puts the fields in the schema's order.
+  return JSON.stringify(
+    reminderSchema.parse({ ...reminder, id: '', isEnabled: true }),
   );
 }

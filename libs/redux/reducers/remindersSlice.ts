@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import {
+  getRuleKey,
   type Reminder,
   type ReminderOfKind,
   reminderSchema,
@@ -32,8 +33,15 @@ export const remindersSlice = createSlice({
   name: 'reminders',
   initialState,
   reducers: {
-    /** Adds the reminder, or replaces the one with its ID. */
+    /** Adds the reminder, or replaces the one with its ID or with the same rule. */
     reminderSaved(state, { payload }: PayloadAction<Reminder>) {
+      const ruleKey = getRuleKey(payload);
+      state.reminders = state.reminders.filter(
+        reminder =>
+          reminder.id === payload.id ||
+          reminder.kind !== payload.kind ||
+          getRuleKey(reminder) !== ruleKey,
+      );
       upsertReminder(state, payload);
     },
     reminderDeleted(state, { payload }: PayloadAction<Reminder['id']>) {
@@ -48,11 +56,14 @@ export const remindersSlice = createSlice({
         Pick<RoutineReminder, 'routineItemId' | 'title' | 'time'>
       >,
     ) {
+      const id = getRoutineReminderId(payload.routineItemId);
       upsertReminder(state, {
         ...payload,
-        id: getRoutineReminderId(payload.routineItemId),
+        id,
         kind: 'routine',
-        leadMinutes: 0,
+        leadMinutes:
+          state.reminders.find(reminder => reminder.id === id)?.leadMinutes ??
+          0,
         isEnabled: true,
       });
     },
@@ -65,6 +76,8 @@ export const remindersSlice = createSlice({
   },
   selectors: {
     selectReminders: state => state.reminders,
+    selectReminder: (state, reminderId: string) =>
+      state.reminders.find(({ id }) => id === reminderId),
     selectRoutineReminder: (state, routineItemId: string) =>
       state.reminders.find(
         (reminder): reminder is RoutineReminder =>
@@ -83,5 +96,5 @@ export const {
   routineReminderSaved,
   routineReminderDeleted,
 } = remindersSlice.actions;
-export const { selectReminders, selectRoutineReminder } =
+export const { selectReminder, selectReminders, selectRoutineReminder } =
   remindersSlice.selectors;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
-import { Art, type ArtName } from '../../../libs/components/Art/Art';
+import { Art } from '../../../libs/components/Art/Art';
 import { GRID_MAX_FONT_MULTIPLIER } from '../../../libs/components/MonthGrid/MonthGrid';
 import { Moon } from '../../../libs/components/Sky/Moon';
 import { Touchable } from '../../../libs/components/Touchable/Touchable';
@@ -16,6 +16,7 @@ import {
   createThemedStyles,
   RADII,
 } from '../../../libs/styles';
+import type { DayMarker } from './useMonthMarkers';
 
 const PAKSHA_LENGTH = 15;
 
@@ -23,8 +24,7 @@ interface CalendarDayProps {
   date: string;
   isToday: boolean;
   isSelected: boolean;
-  /** The day's festivals and vrats: their names, and the motif of the foremost. */
-  marker?: { names: string; motif: ArtName };
+  marker?: DayMarker;
   onSelect: (date: string) => void;
 }
 

@@ -21,6 +21,7 @@ import type { RootParams } from '../../navigation/routes';
 import { CalendarDay } from './CalendarDay';
 import { CalendarLegend } from './CalendarLegend';
 import { SelectedDaySummary } from './SelectedDaySummary';
+import { useMonthMarkers } from './useMonthMarkers';
 
 export function MonthCalendarScreen({
   navigation,
@@ -32,6 +33,7 @@ export function MonthCalendarScreen({
   const { getLunarMonthName } = useCalendarNames();
   const today = useToday();
   const selectedDate = route.params.date;
+  const markers = useMonthMarkers(selectedDate);
   const lunarMonthNames = [
     getMonthStart(selectedDate),
     getMonthEnd(selectedDate),
@@ -86,6 +88,7 @@ export function MonthCalendarScreen({
             date={date}
             isToday={date === today}
             isSelected={date === selectedDate}
+            marker={markers.get(date)}
             onSelect={selectDate}
           />
         )}

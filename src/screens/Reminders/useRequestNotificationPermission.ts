@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../../libs/components/Feedback/ToastHost';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
+import { useScheduleNotifications } from './useScheduleNotifications';
 
 /**
  * Returns a function that asks for the notification permission and resolves to whether it is
@@ -11,9 +12,12 @@ export function useRequestNotificationPermission(): () => Promise<boolean> {
   const { t } = useTranslation();
   const { device, notifications } = useServices();
   const showToast = useShowToast();
+  const scheduleNotifications = useScheduleNotifications();
   return async () => {
     const isGranted = (await notifications.requestPermission()) === 'granted';
-    if (!isGranted) {
+    if (isGranted) {
+      void scheduleNotifications();
+    } else {
       showToast({
         message: t('reminders.permission.refused'),
         isError: true,

@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { DateTimePrompt } from '../../../libs/components/Form/DateTimePrompt';
+import { PickerField } from '../../../libs/components/Form/PickerField';
+import { useToday } from '../../../libs/core/hooks/useClock';
+import { useFormatters } from '../../../libs/core/hooks/useFormatters';
+
+const INITIAL_TIME = '09:00';
+
+interface DateTimeFieldProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:mm`, by `mode`. */
+  value: string | null;
+  placeholder?: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  error?: string;
+  onChange: (value: string) => void;
+}
+
+export function DateTimeField({
+  mode,
+  label,
+  value,
+  placeholder,
+  error,
+  onChange,
+  ...limits
+}: DateTimeFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatClockTime } = useFormatters();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const isDate = mode === 'date';
+  const formatValue = (text: string): string =>
+    isDate ? formatDate(text, 'weekdayDayMonthYear') : formatClockTime(text);
+  return (
+    <>
+      <PickerField
+        label={label}
+        value={value && formatValue(value)}
+        placeholder={placeholder ?? t('reminders.form.choose')}
+        icon={isDate ? 'calendar-outline' : 'clock-outline'}
+        error={error}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+      />
+      {isOpen && (
+        <DateTimePrompt
+          {...limits}
+          title={label}
+          mode={mode}
+          initialValue={value ?? (isDate ? today : INITIAL_TIME)}
+          onConfirm={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+
+import { Badge } from '../../../libs/components/Chip/Badge';
+import { Toggle } from '../../../libs/components/Form/Toggle';
+import { ListRow } from '../../../libs/components/List/ListRow';
+import {
+  SwipeToDelete,
+  useDeleteAction,
+} from '../../../libs/components/List/SwipeToDelete';
+import { Sheet } from '../../../libs/components/Sheet/Sheet';
+import { useTextContext } from '../../../libs/core/festivals/useTextContext';
+import type { Reminder } from '../../../libs/core/reminders/reminder';
+import {
+  describeReminderEvent,
+  describeRule,
+  getEventTitle,
+} from '../../../libs/core/reminders/reminderTexts';
+import { useTheme } from '../../../libs/styles';
+import { useAppNavigation } from '../../navigation/routes';
+import { ReminderEditor } from './ReminderEditor';
+import type { ReminderFormParams } from './ReminderFormScreen';
+import { ReminderIcon } from './ReminderIcon';
+import { useCurrentEvent } from './useCurrentEvent';
+import { useReminderActions } from './useReminderActions';
+
+export function ReminderRow({
+  reminder,
+}: {
+  reminder: Reminder;
+}): ReactElement {
+  const context = useTextContext();
+  const { t } = context;
+  const { isLargeText } = useTheme();
+  const navigation = useAppNavigation<ReminderFormParams>();
+  const { saveReminder, disableReminder, deleteReminder } =
+    useReminderActions();
+  const deleteAction = useDeleteAction(() => deleteReminder(reminder));
+  const { event, hasPassed } = useCurrentEvent(reminder);
+  const [editedReminder, setEditedReminder] = useState<Reminder | null>(null);
+  const closeEditor = (): void => setEditedReminder(null);
+  const title = getEventTitle(event, context);
+
+  function editReminder(): void {
+    const { kind, id } = reminder;
+    if (kind === 'custom' || kind === 'yearlyTithi') {
+      navigation.navigate('ReminderForm', { kind, reminderId: id });
+    } else {
+      setEditedReminder(reminder);
+    }
+  }
+
+  return (
+    <>
+      <SwipeToDelete itemName={title} onDelete={() => deleteReminder(reminder)}>
+        <ListRow
+          {...deleteAction}
+          title={title}
+          subtitle={[
+            describeReminderEvent(event, context),
+            describeRule(reminder, context),
+          ]
+            .filter(Boolean)
+            .join('\n')}
+          leading={!isLargeText && <ReminderIcon reminder={reminder} />}
+          onPress={editReminder}
+          controls={
+            hasPassed ? (
+              <Badge label={t('reminders.passed')} />
+            ) : (
+              <Toggle
+                label={t('reminders.toggle', { title })}
+                isOn={reminder.isEnabled}
+                onChange={isOn =>
+                  isOn ? saveReminder(reminder) : disableReminder(reminder)
+                }
+              />
+            )
+          }
+        />
+      </SwipeToDelete>
+      {editedReminder && (
+        <Sheet title={t('reminders.edit')} onClose={closeEditor}>
+          <ReminderEditor reminder={editedReminder} onClose={closeEditor} />
+        </Sheet>
+      )}
+    </>
+  );
+}
