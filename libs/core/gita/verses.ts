@@ -51,6 +51,15 @@ export function findVerse(ref: string): Verse | undefined {
   return listChapterVerses(parseInt(ref, 10)).find(verse => verse.ref === ref);
 }
 
+/** `findVerse` for a ref from bundled content or validated state. Throws if the verse does not exist. */
+export function getVerse(ref: string): Verse {
+  const verse = findVerse(ref);
+  if (!verse) {
+    throw new RangeError(`ref must name a Gita verse, received "${ref}"`);
+  }
+  return verse;
+}
+
 export function getVerseMeaning(verse: Verse, language: Language): string {
   return language === 'hi' ? verse.meaningHi : verse.meaningEn;
 }
@@ -59,10 +68,11 @@ export function isSpeakerLine(sanskritLine: string): boolean {
   return SPEAKER_LINE.test(sanskritLine);
 }
 
-/** Returns the first Devanagari line that is not a speaker line, without its final danda or hyphen. */
+/** Returns the first Devanagari line that is not a speaker line, without its danda. A hyphenated line includes the next. */
 export function getVerseFirstLine(verse: Verse): string {
   const [firstLine] = verse.sanskrit
+    .replaceAll('-\n', '')
     .split('\n')
     .filter(line => !isSpeakerLine(line));
-  return firstLine.replace(/[।-]$/, '');
+  return firstLine.replace('।', '');
 }

@@ -1,0 +1,64 @@
+import { getLooseKey } from './foldSanskrit';
+import { getSearchIndex } from './searchIndex';
+import type { VerseScores } from './verseScores';
+
+/** A key of this many letters or fewer matches by chance. Each further letter scores 1. */
+const CHANCE_LENGTH = 3;
+
+const GRAM_LENGTH = 4;
+const MIN_GRAM_COUNT = 4;
+const MAX_GRAM_COUNT = 24;
+const MIN_MATCHED_GRAM_FRACTION = 0.55;
+
+function listMatchingIndexes(keys: string[], substring: string): number[] {
+  const indexes: number[] = [];
+  for (let index = 0; index < keys.length; index++) {
+    if (keys[index].includes(substring)) {
+      indexes.push(index);
+    }
+  }
+  return indexes;
+}
+
+/** Returns, for each verse that has most of the n-grams of `looseKey`, the fraction that it has. */
+function matchGrams(looseKey: string): VerseScores {
+  const { looseKeys } = getSearchIndex();
+  const gramCount = Math.min(looseKey.length - GRAM_LENGTH + 1, MAX_GRAM_COUNT);
+  if (gramCount < MIN_GRAM_COUNT) {
+    return new Map();
+  }
+  const fractions: VerseScores = new Map();
+  for (let offset = 0; offset < gramCount; offset++) {
+    const gram = looseKey.slice(offset, offset + GRAM_LENGTH);
+    for (const verseIndex of listMatchingIndexes(looseKeys, gram)) {
+      fractions.set(
+        verseIndex,
+        (fractions.get(verseIndex) ?? 0) + 1 / gramCount,
+      );
+    }
+  }
+  return new Map(
+    [...fractions].filter(
+      ([, fraction]) => fraction >= MIN_MATCHED_GRAM_FRACTION,
+    ),
+  );
+}
+
+/** Scores the verses that contain the `foldSanskrit` key `sanskritKey`, or failing that a near spelling of it. */
+export function scoreQuotation(sanskritKey: string): VerseScores {
+  const scores: VerseScores = new Map();
+  const exactScore = sanskritKey.length - CHANCE_LENGTH;
+  if (exactScore <= 0) {
+    return scores;
+  }
+  const { sanskritKeys } = getSearchIndex();
+  for (const verseIndex of listMatchingIndexes(sanskritKeys, sanskritKey)) {
+    scores.set(verseIndex, exactScore);
+  }
+  if (scores.size === 0) {
+    matchGrams(getLooseKey(sanskritKey)).forEach((fraction, verseIndex) =>
+      scores.set(verseIndex, exactScore * fraction),
+    );
+  }
+  return scores;
+}
