@@ -1,20 +1,25 @@
 package retrieval
 
 import (
-	"cmp"
 	"io/fs"
-	"maps"
-	"math"
 	"slices"
-	"strings"
-	"unicode"
 
 	"udaya/server/internal/assistant"
 	"udaya/server/internal/content"
-	"udaya/server/internal/verseref"
 )
 
-const maxVerseCount = 5
+const (
+	maxVerseCount = 5
+	maxNoteCount  = 3
+
+	minVerseScore = 0.3
+	minNoteScore  = 0.6
+	// clearScore is the score from which a hit shows what a message is about.
+	clearScore = 0.9
+	// A hit must reach this fraction of the best hit of its kind.
+	minVerseFraction = 0.25
+	minNoteFraction  = 0.6
+)
 
 // Result is what a reply is grounded in.
 type Result struct {
@@ -24,40 +29,33 @@ type Result struct {
 	Passages []assistant.Passage
 }
 
-type deity struct {
-	Name               string   `json:"name"`
-	NameHi             string   `json:"nameHi"`
-	Aliases            []string `json:"aliases"`
-	Description        string   `json:"description"`
-	DescriptionHi      string   `json:"descriptionHi"`
-	ChildDescription   string   `json:"childDescription"`
-	ChildDescriptionHi string   `json:"childDescriptionHi"`
-}
-
 // Index searches the content. It is safe for concurrent use.
 type Index struct {
-	versesByRef map[string]content.Verse
-	refsByWord  map[string][]string
-	deities     []deity
+	analyzer                    *analyzer
+	verses                      *verseIndex
+	notes                       *noteIndex
+	negationTerms, pronounTerms stringSet
+}
+
+// ranking holds the hits for a query, best first.
+type ranking struct {
+	query         query
+	verses, notes []hit
 }
 
 // LoadIndex reads and indexes the content.
 func LoadIndex(files fs.FS) (*Index, error) {
-	verses, err := content.ReadVerses(files)
+	words, err := readVocabulary()
 	if err != nil {
 		return nil, err
 	}
-	deities, err := content.ReadJSON[[]deity](files, "deities.json")
-	if err != nil {
+	a := newAnalyzer(words)
+	index := &Index{analyzer: a, negationTerms: a.collectTerms(words.Negations), pronounTerms: a.collectTerms(words.Pronouns)}
+	if index.verses, err = loadVerseIndex(files, a, words); err != nil {
 		return nil, err
 	}
-	index := &Index{versesByRef: map[string]content.Verse{}, refsByWord: map[string][]string{}, deities: deities}
-	for _, verse := range verses {
-		index.versesByRef[verse.Ref] = verse
-		texts := append([]string{verse.Sanskrit, verse.MeaningEn, verse.MeaningHi, verse.Lesson, verse.LessonHi}, verse.Topics...)
-		for _, word := range listWords(strings.Join(texts, " ")) {
-			index.refsByWord[word] = append(index.refsByWord[word], verse.Ref)
-		}
+	if index.notes, err = loadNoteIndex(files, a, words); err != nil {
+		return nil, err
 	}
 	return index, nil
 }
@@ -65,64 +63,43 @@ func LoadIndex(files fs.FS) (*Index, error) {
 // Retrieve returns the passages for the last of messages, which is the user's, in language.
 // With childMode, a note gives only its child version.
 func (index *Index) Retrieve(messages []assistant.Message, language content.Language, childMode bool) Result {
-	question := messages[len(messages)-1].Text
-	words := listWords(question)
-	result := Result{Passages: index.findDeityPassages(words, language, childMode)}
+	ranked := index.rankConversation(messages, childMode)
 
-	refs := verseref.FindInQuery(question)
-	if len(refs) == 0 {
-		refs = index.rankVerses(words)
+	var result Result
+	var versePassages, notePassages []assistant.Passage
+	for _, hit := range ranked.verses {
+		verse := index.verses.verses[hit.documentIndex]
+		result.VerseRefs = append(result.VerseRefs, verse.Ref)
+		versePassages = append(versePassages, createVersePassage(verse, language))
 	}
-	for _, ref := range refs[:min(len(refs), maxVerseCount)] {
-		verse := index.versesByRef[ref]
-		result.VerseRefs = append(result.VerseRefs, ref)
-		result.Passages = append(result.Passages, assistant.Passage{
-			Title:     language.SelectText("Gita ", "गीता ") + ref,
-			VerseRef:  ref,
-			Quotation: verse.Sanskrit,
-			Text:      language.SelectText(verse.MeaningEn, verse.MeaningHi),
-			Lesson:    language.SelectText(verse.Lesson, verse.LessonHi),
-		})
+	for _, hit := range ranked.notes {
+		notePassages = append(notePassages, createNotePassage(index.notes.notes[hit.documentIndex], ranked.query, language, childMode))
+	}
+	if getBestScore(ranked.notes) > getBestScore(ranked.verses) {
+		result.Passages = slices.Concat(notePassages, versePassages)
+	} else {
+		result.Passages = slices.Concat(versePassages, notePassages)
 	}
 	return result
 }
 
-func (index *Index) findDeityPassages(words []string, language content.Language, childMode bool) []assistant.Passage {
-	var passages []assistant.Passage
-	for _, deity := range index.deities {
-		isNamed := slices.ContainsFunc(append([]string{deity.Name, deity.NameHi}, deity.Aliases...), func(name string) bool {
-			return slices.Contains(words, strings.ToLower(name))
-		})
-		if !isNamed {
-			continue
-		}
-		text := language.SelectText(deity.Description, deity.DescriptionHi)
-		if childMode {
-			text = language.SelectText(deity.ChildDescription, deity.ChildDescriptionHi)
-		}
-		passages = append(passages, assistant.Passage{Title: language.SelectText(deity.Name, deity.NameHi), Text: text})
+func (index *Index) rankQuery(q query, childMode bool) ranking {
+	noteScores := index.notes.scoreNotes(q, childMode)
+	notes := selectBestHits(noteScores, max(minNoteScore, minNoteFraction*slices.Max(noteScores)), maxNoteCount)
+
+	verseScores := index.verses.scoreVerses(q, childMode)
+	bestVerseScore := slices.Max(verseScores)
+	// A question about a festival or a story shares stray words with verses that have nothing to do with it.
+	if bestVerseScore < clearScore && getBestScore(notes) >= max(clearScore, 2*bestVerseScore) {
+		return ranking{query: q, notes: notes}
 	}
-	return passages
+	verses := selectBestHits(verseScores, max(minVerseScore, minVerseFraction*bestVerseScore), maxVerseCount)
+	return ranking{query: q, verses: verses, notes: notes}
 }
 
-// rankVerses orders verses by the summed inverse document frequency of the words that they contain.
-func (index *Index) rankVerses(words []string) []string {
-	scores := map[string]float64{}
-	for _, word := range words {
-		refs := index.refsByWord[word]
-		for _, ref := range refs {
-			scores[ref] += math.Log(float64(len(index.versesByRef)) / float64(len(refs)))
-		}
+func getBestScore(hits []hit) float64 {
+	if len(hits) == 0 {
+		return 0
 	}
-	return slices.SortedFunc(maps.Keys(scores), func(first, second string) int {
-		return cmp.Or(cmp.Compare(scores[second], scores[first]), cmp.Compare(first, second))
-	})
-}
-
-func listWords(text string) []string {
-	words := strings.FieldsFunc(strings.ToLower(text), func(character rune) bool {
-		return !unicode.In(character, unicode.L, unicode.M)
-	})
-	slices.Sort(words)
-	return slices.Compact(words)
+	return hits[0].score
 }

@@ -1,0 +1,186 @@
+package retrieval
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"github.com/blevesearch/snowballstem"
+	"github.com/blevesearch/snowballstem/english"
+
+	"udaya/server/internal/spelling"
+)
+
+// A term is a stem with the prefix of its language and script, so that English "man" differs from Hindi "man".
+const (
+	englishPrefix    = "en:"
+	devanagariPrefix = "hi:"
+	romanizedPrefix  = "ro:"
+	// stopWordSuffix keeps a stop word apart from an equal stem, such as "even" from that of "evenness".
+	stopWordSuffix = "."
+)
+
+// minCorrectedTermLength keeps typo correction from short terms, where one edit gives another word.
+const minCorrectedTermLength = len(englishPrefix) + 6
+
+var (
+	devanagariSuffixPattern = regexp.MustCompile(`^(..+?)(?:ियों|ियां|ाओं|ाएं|ों|ें|ूं|[तन][ाेी]|[ाेीिो])$`)
+	romanizedSuffixPattern  = regexp.MustCompile(`^(.+?nt|..+?)(?:iyo|iyn|[tn]?[aei]|o|u)$`)
+)
+
+// token is one word of a text.
+type token struct {
+	// terms holds each reading of the word. A Latin word can be English, romanised Hindi or both.
+	terms      []string
+	isStopWord bool
+}
+
+// analyzer turns text into terms.
+type analyzer struct {
+	englishStopWords, hindiStopKeys, devanagariStopWords stringSet
+	// knownTerms holds the terms of all indexed text.
+	knownTerms stringSet
+	// phraseTerms holds the terms of topic synonyms and note names, which are the targets of typo correction.
+	phraseTerms []string
+}
+
+func newAnalyzer(words vocabulary) *analyzer {
+	a := &analyzer{
+		englishStopWords:    newStringSet(spelling.SplitWords(words.StopWords)),
+		devanagariStopWords: newStringSet(spelling.SplitWords(words.StopWordsHi)),
+		hindiStopKeys:       stringSet{},
+		knownTerms:          stringSet{},
+	}
+	for _, word := range spelling.SplitWords(words.StopWordsRomanised) {
+		a.hindiStopKeys[spelling.FoldHindi(word)] = true
+	}
+	return a
+}
+
+func (a *analyzer) analyzeEnglishWord(word string) token {
+	if a.englishStopWords[word] {
+		return token{terms: []string{englishPrefix + word + stopWordSuffix}, isStopWord: true}
+	}
+	environment := snowballstem.NewEnv(word)
+	english.Stem(environment)
+	return token{terms: []string{englishPrefix + environment.Current()}}
+}
+
+// analyzeHindiWord gives a Devanagari word two terms: the exact one first, then the romanised one.
+func (a *analyzer) analyzeHindiWord(word string) token {
+	key := spelling.FoldHindi(word)
+	if !spelling.IsDevanagari(word) {
+		if a.hindiStopKeys[key] {
+			return token{terms: []string{romanizedPrefix + key + stopWordSuffix}, isStopWord: true}
+		}
+		return token{terms: []string{romanizedPrefix + romanizedSuffixPattern.ReplaceAllString(key, "$1")}}
+	}
+	if a.devanagariStopWords[word] {
+		return token{terms: []string{devanagariPrefix + word + stopWordSuffix, romanizedPrefix + key + stopWordSuffix}, isStopWord: true}
+	}
+	return token{terms: []string{
+		devanagariPrefix + devanagariSuffixPattern.ReplaceAllString(word, "$1"),
+		romanizedPrefix + romanizedSuffixPattern.ReplaceAllString(key, "$1"),
+	}}
+}
+
+// analyzeContent returns the tokens of text that is being indexed, and records their terms as known.
+// Latin words are read as Hindi if isRomanized, and otherwise as English.
+func (a *analyzer) analyzeContent(text string, isRomanized bool) []token {
+	var tokens []token
+	for _, word := range spelling.SplitWords(text) {
+		switch {
+		case word == spelling.SentenceEnd:
+		case isRomanized || spelling.IsDevanagari(word):
+			tokens = append(tokens, a.analyzeHindiWord(word))
+		default:
+			tokens = append(tokens, a.analyzeEnglishWord(word))
+		}
+	}
+	for _, token := range tokens {
+		for _, term := range token.terms {
+			a.knownTerms[term] = true
+		}
+	}
+	return tokens
+}
+
+// collectTerms returns the terms of a list of English and Devanagari words.
+func (a *analyzer) collectTerms(text string) stringSet {
+	var terms []string
+	for _, token := range a.analyzeContent(text, false) {
+		terms = append(terms, token.terms...)
+	}
+	return newStringSet(terms)
+}
+
+// analyzeQuery returns the tokens of a user's words, which can mix languages and scripts.
+func (a *analyzer) analyzeQuery(words []string) []token {
+	isHindi := a.isHindi(words)
+	tokens := make([]token, 0, len(words))
+	for _, word := range words {
+		if word != spelling.SentenceEnd {
+			tokens = append(tokens, a.analyzeQueryWord(word, isHindi))
+		}
+	}
+	return tokens
+}
+
+func (a *analyzer) analyzeQueryWord(word string, isHindi bool) token {
+	hindiToken := a.analyzeHindiWord(word)
+	isKnownInHindi := a.knownTerms[hindiToken.terms[0]]
+	if spelling.IsDevanagari(word) {
+		if isKnownInHindi {
+			hindiToken.terms = hindiToken.terms[:1]
+		}
+		return hindiToken
+	}
+
+	englishToken := a.analyzeEnglishWord(word)
+	isKnownInEnglish := englishToken.isStopWord || a.knownTerms[englishToken.terms[0]]
+	switch {
+	case !isHindi && isKnownInEnglish:
+		return englishToken
+	case isHindi && isKnownInHindi && len(word) <= 3:
+		return hindiToken
+	case !isKnownInEnglish && !isKnownInHindi:
+		return token{terms: []string{a.correctTypo(englishToken.terms[0]), a.correctTypo(hindiToken.terms[0])}}
+	case !isHindi && len(word) <= 4:
+		return englishToken
+	}
+	return token{
+		terms:      slices.Concat(englishToken.terms, hindiToken.terms),
+		isStopWord: englishToken.isStopWord || (hindiToken.isStopWord && !isKnownInEnglish),
+	}
+}
+
+// isHindi reports whether words has more Hindi than English stop words.
+func (a *analyzer) isHindi(words []string) bool {
+	balance := 0
+	for _, word := range words {
+		switch {
+		case word == spelling.SentenceEnd:
+		case a.englishStopWords[word]:
+			if !a.hindiStopKeys[spelling.FoldHindi(word)] {
+				balance--
+			}
+		case spelling.IsDevanagari(word) || a.hindiStopKeys[spelling.FoldHindi(word)]:
+			balance++
+		}
+	}
+	return balance > 0
+}
+
+// correctTypo returns the phrase term with the same initial that is one edit from term, or else term.
+func (a *analyzer) correctTypo(term string) string {
+	if len(term) < minCorrectedTermLength {
+		return term
+	}
+	initial := term[:len(englishPrefix)+1]
+	for _, candidate := range a.phraseTerms {
+		if strings.HasPrefix(candidate, initial) && spelling.DiffersByOneEdit(term, candidate) {
+			return candidate
+		}
+	}
+	return term
+}
