@@ -33,11 +33,14 @@ type token struct {
 	// terms holds each reading of the word. A Latin word can be English, romanised Hindi or both.
 	terms      []string
 	isStopWord bool
+	// isWeak is set in a query for a word of vocabulary.WeakWords.
+	isWeak bool
 }
 
 // analyzer turns text into terms.
 type analyzer struct {
 	englishStopWords, hindiStopKeys, devanagariStopWords stringSet
+	weakTerms                                            stringSet
 	// knownTerms holds the terms of all indexed text.
 	knownTerms stringSet
 	// phraseTerms holds the terms of topic synonyms and note names, which are the targets of typo correction.
@@ -54,6 +57,7 @@ func newAnalyzer(words vocabulary) *analyzer {
 	for _, word := range spelling.SplitWords(words.StopWordsRomanised) {
 		a.hindiStopKeys[spelling.FoldHindi(word)] = true
 	}
+	a.weakTerms = a.collectTerms(words.WeakWords)
 	return a
 }
 
@@ -120,7 +124,9 @@ func (a *analyzer) analyzeQuery(words []string) []token {
 	tokens := make([]token, 0, len(words))
 	for _, word := range words {
 		if word != spelling.SentenceEnd {
-			tokens = append(tokens, a.analyzeQueryWord(word, isHindi))
+			next := a.analyzeQueryWord(word, isHindi)
+			next.isWeak = a.weakTerms.containsAny(next.terms)
+			tokens = append(tokens, next)
 		}
 	}
 	return tokens

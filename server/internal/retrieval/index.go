@@ -54,7 +54,7 @@ func LoadIndex(files fs.FS) (*Index, error) {
 	if index.verses, err = loadVerseIndex(files, a, words); err != nil {
 		return nil, err
 	}
-	if index.notes, err = loadNoteIndex(files, a, words); err != nil {
+	if index.notes, err = loadNoteIndex(files, a); err != nil {
 		return nil, err
 	}
 	return index, nil

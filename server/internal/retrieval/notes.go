@@ -13,8 +13,6 @@ const (
 	noteProseWeight = 0.6
 	// titleBonus ranks the note whose title is a name above those that have it as an alias.
 	titleBonus = 0.15
-	// lyricsChanceLength is higher than for verses, because hymns share whole words with Hindi questions.
-	lyricsChanceLength = 13
 	// maxLyricsLineCount keeps a long hymn from filling the model's context.
 	maxLyricsLineCount = 12
 )
@@ -27,13 +25,12 @@ type noteIndex struct {
 	lyrics        quotationIndex
 }
 
-func loadNoteIndex(files fs.FS, a *analyzer, words vocabulary) (*noteIndex, error) {
+func loadNoteIndex(files fs.FS, a *analyzer) (*noteIndex, error) {
 	notes, err := readNotes(files)
 	if err != nil {
 		return nil, err
 	}
-	weakTerms := a.collectTerms(words.WeakWords)
-	n := &noteIndex{notes: notes, titles: newPhraseIndex(weakTerms), names: newPhraseIndex(weakTerms)}
+	n := &noteIndex{notes: notes, titles: newPhraseIndex(), names: newPhraseIndex()}
 	var lyrics []string
 	for index, note := range notes {
 		titles := []string{strings.TrimPrefix(note.Title, "The "), note.TitleHi}
@@ -43,7 +40,7 @@ func loadNoteIndex(files fs.FS, a *analyzer, words vocabulary) (*noteIndex, erro
 		n.prose.addDocument(a, proseField{strings.Join(names, " "), 1}, proseField{note.Text + " " + note.TextHi, 1})
 		lyrics = append(lyrics, note.lyrics)
 	}
-	n.lyrics = newQuotationIndex(lyrics)
+	n.lyrics = newQuotationIndex(lyrics, lyricsMode)
 	return n, nil
 }
 
@@ -54,7 +51,7 @@ func (n *noteIndex) scoreNotes(q query, childMode bool) []float64 {
 	for index := range scores {
 		scores[index] = noteProseWeight*q.scaleProseScore(scores[index]) + nameScores[index] + titleBonus*titleScores[index]
 	}
-	n.lyrics.addScores(scores, q.words, lyricsChanceLength)
+	n.lyrics.addScores(scores, q.words)
 	for index, note := range n.notes {
 		if childMode && note.ChildText == "" {
 			scores[index] = 0
@@ -83,7 +80,7 @@ func excerptLyrics(lyrics string, q query) string {
 		return lyrics
 	}
 	scores := make([]float64, len(lines))
-	newQuotationIndex(lines).addScores(scores, q.words, lyricsChanceLength)
+	newQuotationIndex(lines, lyricsMode).addScores(scores, q.words)
 	start := slices.Index(scores, slices.Max(scores))
 	return strings.Join(lines[start:min(len(lines), start+maxLyricsLineCount)], "\n")
 }

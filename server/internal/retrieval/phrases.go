@@ -35,11 +35,10 @@ type phraseMatch struct {
 // phraseIndex finds the owners (topics or notes) that a query names.
 type phraseIndex struct {
 	phrasesByFirstTerm map[string][]*phrase
-	weakTerms          stringSet
 }
 
-func newPhraseIndex(weakTerms stringSet) phraseIndex {
-	return phraseIndex{phrasesByFirstTerm: map[string][]*phrase{}, weakTerms: weakTerms}
+func newPhraseIndex() phraseIndex {
+	return phraseIndex{phrasesByFirstTerm: map[string][]*phrase{}}
 }
 
 // addPhrases indexes texts for one owner. A Devanagari text is indexed in both scripts.
@@ -61,7 +60,7 @@ func (p phraseIndex) addPhrases(a *analyzer, ownerIndex int, texts []string, isR
 			}
 			if !isContiguous {
 				added.weight = multiWordWeight
-			} else if len(keywords) == 1 && p.weakTerms.containsAny(keywords[0].terms) {
+			} else if len(keywords) == 1 && a.weakTerms.containsAny(keywords[0].terms) {
 				added.weight = weakWordWeight
 			}
 			p.addPhrase(a, added)

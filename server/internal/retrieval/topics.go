@@ -13,7 +13,7 @@ import (
 // The best verse of a clearly named topic scores 1.
 const (
 	// topicRankDecay scales each later verse of a topic, which interleaves the verses of several topics.
-	topicRankDecay = 0.84
+	topicRankDecay = 0.8
 	// taggedVerseWeight applies to a verse that has the topic's tag but is not among its best verses.
 	taggedVerseWeight = 0.15
 	// additionalTopicFactor scales each topic of a verse after its strongest.
@@ -54,7 +54,7 @@ func loadTopicIndex(files fs.FS, a *analyzer, words vocabulary, verses []content
 	if err != nil {
 		return nil, err
 	}
-	t := &topicIndex{phrases: newPhraseIndex(a.collectTerms(words.WeakWords)), listingCounts: make([]int, len(verses))}
+	t := &topicIndex{phrases: newPhraseIndex(), listingCounts: make([]int, len(verses))}
 	distressIDs := strings.Fields(words.DistressTopicIDs)
 	for index, topic := range topics {
 		weights, err := t.weighVerses(topic, verses)

@@ -12,9 +12,8 @@ import (
 const (
 	verseProseWeight = 0.9
 	// prominenceWeight favours a verse that many topics list, where prose matches several equally.
-	prominenceWeight  = 0.12
-	verseChanceLength = 9
-	citedVerseWeight  = 2
+	prominenceWeight = 0.12
+	citedVerseWeight = 2
 	// referenceScore is high enough that a reference leaves no other verse in the result.
 	referenceScore = 1000
 )
@@ -52,7 +51,7 @@ func loadVerseIndex(files fs.FS, a *analyzer, words vocabulary) (*verseIndex, er
 			proseField{verse.MeaningEn + " " + verse.MeaningHi + " " + words.keywordsByVerseRef[verse.Ref], 1},
 			proseField{verse.Lesson + " " + verse.LessonHi, 0.3})
 	}
-	v.quotations = newQuotationIndex(originals)
+	v.quotations = newQuotationIndex(originals, verseMode)
 	return v, nil
 }
 
@@ -68,7 +67,7 @@ func (v *verseIndex) scoreVerses(q query, childMode bool) []float64 {
 			scores[v.indexesByRef[ref]] = 0
 		}
 	}
-	v.quotations.addScores(scores, q.words, verseChanceLength)
+	v.quotations.addScores(scores, q.words)
 	for _, ref := range q.citedVerseRefs {
 		scores[v.indexesByRef[ref]] += citedVerseWeight
 	}

@@ -26,6 +26,7 @@ var (
 	)
 	diphthongReplacer = strings.NewReplacer("ayi", "e", "aye", "e", "iye", "ie", "ai", "e", "ae", "e", "ei", "e", "au", "o", "ou", "o")
 	sanskritReplacer  = strings.NewReplacer("jn", "gy", "gn", "gy", "h", "", "f", "p", "m", "n")
+	lyricsReplacer    = strings.NewReplacer("ai", "e", "ay", "e", "au", "o", "a", "")
 )
 
 // romanize transliterates the Devanagari in word. A final consonant gets no inherent vowel, as in Hindi.
@@ -82,4 +83,9 @@ func FoldSanskrit(words []string) string {
 		}
 	}
 	return CollapseRepeats(sanskritReplacer.Replace(key.String()))
+}
+
+// FoldLyrics is FoldSanskrit without the vowel "a", which a Hindi hymn writes but does not always sing.
+func FoldLyrics(words []string) string {
+	return CollapseRepeats(lyricsReplacer.Replace(FoldSanskrit(words)))
 }
