@@ -14,7 +14,5 @@ output-options:
     - getAudioHeaders
     - getTrackCatalog
     - streamHoroscopeUpdates
-    - getHoroscope
-    - createKundliInsights
 compatibility:
   always-prefix-enum-values: true

@@ -202,7 +202,7 @@ paths:
     post:
       operationId: createKundliInsights
       summary: Write insights for a chart that the app computed
-      description: Limited to 10 per install and day (429 `rate_limited`). Birth details are not stored.
+      description: Limited to 10 per install and UTC day (429 `rate_limited`). Birth details are not stored.
       requestBody:
         required: true
         content:
@@ -399,6 +399,12 @@ components:
       description: 1 is Mesha (Aries) and 12 is Meena (Pisces).
       minimum: 1
       maximum: 12
+
+    NakshatraIndex:
+      type: integer
+      description: 1 is Ashwini and 27 is Revati.
+      minimum: 1
+      maximum: 27
 
     VerseRef:
       type: string
@@ -657,9 +663,21 @@ components:
         moonSignIndex:
           $ref: '#/components/schemas/SignIndex'
         nakshatraIndex:
-          type: integer
-          minimum: 1
-          maximum: 27
+          $ref: '#/components/schemas/NakshatraIndex'
+        otherMoonSignIndexes:
+          type: array
+          description: Without a birth time, the Moon's other sign on the birth date.
+          maxItems: 1
+          items:
+            $ref: '#/components/schemas/SignIndex'
+          x-go-type-skip-optional-pointer: true
+        otherNakshatraIndexes:
+          type: array
+          description: Without a birth time, the Moon's other nakshatras on the birth date.
+          maxItems: 2
+          items:
+            $ref: '#/components/schemas/NakshatraIndex'
+          x-go-type-skip-optional-pointer: true
         grahas:
           type: array
           minItems: 9

@@ -14,8 +14,10 @@ import (
 	"udaya/server/internal/chat"
 	"udaya/server/internal/config"
 	"udaya/server/internal/database"
+	"udaya/server/internal/horoscope"
 	"udaya/server/internal/httpapi"
 	"udaya/server/internal/install"
+	"udaya/server/internal/kundli"
 	"udaya/server/internal/limit"
 	"udaya/server/internal/report"
 	"udaya/server/internal/retrieval"
@@ -41,6 +43,8 @@ type App struct {
 	notifier *alert.Notifier
 	handler  http.Handler
 	jobs     []scheduler.Job
+
+	horoscopeUpdates *horoscope.Hub
 }
 
 // New loads the content and creates the services on db.
@@ -58,6 +62,12 @@ func New(settings config.Config, db *database.Database, dependencies Dependencie
 	counters := limit.NewCounters(db.ORM)
 	budget := limit.NewBudget(counters, notifier, settings.DailyFreeMessageBudget)
 	chatStore := chat.NewStore(db.ORM)
+	horoscopes := horoscope.NewStore(db.ORM)
+	publisher, publisherErr := horoscope.LoadPublisher(dependencies.ContentFiles, horoscopes, provider)
+	kundliService, kundliErr := kundli.LoadService(dependencies.ContentFiles, provider, counters, budget)
+	if err := errors.Join(publisherErr, kundliErr); err != nil {
+		return nil, err
+	}
 
 	server := &httpapi.Server{
 		Database: db,
@@ -69,6 +79,10 @@ func New(settings config.Config, db *database.Database, dependencies Dependencie
 		Reports:       &report.Service{DB: db.ORM, Counters: counters, Notifier: notifier},
 		Subscriptions: subscription.NewService(db.ORM, dependencies.Verifiers),
 		Audio:         library,
+
+		Horoscopes:       horoscopes,
+		HoroscopeUpdates: horoscope.NewHub(db),
+		Kundli:           kundliService,
 	}
 	handler, err := httpapi.NewHandler(server, httpapi.Options{
 		RateLimitPerMinute:     settings.RateLimitPerMinute,
@@ -89,6 +103,7 @@ func New(settings config.Config, db *database.Database, dependencies Dependencie
 				server.Subscriptions.PurgeOldNotifications(ctx))
 		}},
 		{Name: "reconcile-purchases", Run: server.Subscriptions.ReconcilePurchases},
+		{Name: "publish-horoscopes", Run: publisher.PublishReadings},
 	}
-	return &App{db: db, notifier: notifier, handler: handler, jobs: jobs}, nil
+	return &App{db: db, notifier: notifier, handler: handler, jobs: jobs, horoscopeUpdates: server.HoroscopeUpdates}, nil
 }

@@ -24,6 +24,7 @@ const (
 // Serve answers requests on listener. When ctx is cancelled it lets open streams finish for up to 30 s, and returns.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer a.notifier.Wait()
+	go a.horoscopeUpdates.RelayAnnouncements(ctx)
 	return serveHTTP(ctx, listener, a.handler)
 }
 

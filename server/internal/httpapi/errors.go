@@ -12,6 +12,7 @@ import (
 	"udaya/server/api"
 	"udaya/server/internal/audio"
 	"udaya/server/internal/chat"
+	"udaya/server/internal/horoscope"
 	"udaya/server/internal/limit"
 	"udaya/server/internal/subscription"
 )
@@ -36,6 +37,7 @@ var knownErrors = []struct {
 	{errUnauthorized, http.StatusUnauthorized, api.ErrorCodeUnauthorized},
 	{errPremiumRequired, http.StatusForbidden, api.ErrorCodePremiumRequired},
 	{audio.ErrTrackNotFound, http.StatusNotFound, api.ErrorCodeNotFound},
+	{horoscope.ErrNotFound, http.StatusNotFound, api.ErrorCodeNotFound},
 	{chat.ErrReplyInProgress, http.StatusConflict, api.ErrorCodeReplyInProgress},
 	{chat.ErrQuotaExceeded, http.StatusTooManyRequests, api.ErrorCodeQuotaExceeded},
 	{chat.ErrTooManyAttempts, http.StatusTooManyRequests, api.ErrorCodeRateLimited},

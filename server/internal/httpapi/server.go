@@ -12,7 +12,9 @@ import (
 	"udaya/server/internal/audio"
 	"udaya/server/internal/chat"
 	"udaya/server/internal/database"
+	"udaya/server/internal/horoscope"
 	"udaya/server/internal/install"
+	"udaya/server/internal/kundli"
 	"udaya/server/internal/report"
 	"udaya/server/internal/subscription"
 )
@@ -28,6 +30,10 @@ type Server struct {
 	Reports       *report.Service
 	Subscriptions *subscription.Service
 	Audio         *audio.Library
+
+	Horoscopes       *horoscope.Store
+	HoroscopeUpdates *horoscope.Hub
+	Kundli           *kundli.Service
 }
 
 // Options configures the middleware.
@@ -67,6 +73,7 @@ func NewHandler(server *Server, options Options) (http.Handler, error) {
 	)
 
 	api.RegisterHandlers(router, api.NewStrictHandler(server, nil))
+	router.GET("/horoscope/updates", server.streamHoroscopeUpdates)
 	router.GET("/tracks", server.getTrackCatalog, middleware.Gzip())
 	router.Match([]string{http.MethodGet, http.MethodHead}, audioRoute, server.getAudio)
 	return router, nil

@@ -1,0 +1,2 @@
+// Package horoscope publishes a daily reading for each Moon sign, and announces it to every replica.
+package horoscope
