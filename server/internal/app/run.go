@@ -7,6 +7,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/prometheus/client_golang/prometheus"
@@ -18,8 +19,15 @@ import (
 	"udaya/server/internal/database"
 )
 
+// gcPercent replaces Go's default of 100. Open streams are long-lived and allocate little, so collecting
+// sooner costs little time and saves much memory.
+const gcPercent = 25
+
 // Run is the life of a server process: it starts a replica and returns after SIGINT or SIGTERM has drained it.
 func Run(settings config.Config, dependencies Dependencies) error {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(gcPercent)
+	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	// Restoring the default handler lets a second signal end the process without a drain.

@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"io"
 	"maps"
 	"math/rand/v2"
 	"net/http"
@@ -19,7 +20,7 @@ const (
 	maxAttemptCount   = 3
 	initialRetryDelay = 250 * time.Millisecond
 	// Chunks are small and every open stream has its own connection, so small buffers save memory.
-	connectionBufferSize   = 1024
+	connectionBufferSize   = 512
 	maxIdleConnectionCount = 100
 	idleConnectionTimeout  = 30 * time.Second
 )
@@ -52,11 +53,6 @@ func NewClient(settings config.Assistant) *Client {
 
 // StreamReply implements Provider. It retries transient failures until the first text is delivered.
 func (c *Client) StreamReply(ctx context.Context, request Request, onText func(string) error) (Completion, error) {
-	body, err := c.encodeRequest(request)
-	if err != nil {
-		return Completion{}, fmt.Errorf("encode model request: %w", err)
-	}
-
 	ctx, cancel := context.WithCancelCause(ctx)
 	defer cancel(nil)
 	idleTimer := time.AfterFunc(c.settings.IdleTimeout, func() { cancel(ErrIdleTimeout) })
@@ -72,7 +68,7 @@ func (c *Client) StreamReply(ctx context.Context, request Request, onText func(s
 	}
 
 	for attempt := 1; ; attempt++ {
-		completion, err := c.requestCompletion(ctx, body, deliverText)
+		completion, err := c.requestCompletion(ctx, request, deliverText)
 		if err == nil {
 			return completion, nil
 		}
@@ -107,18 +103,32 @@ func (c *Client) encodeRequest(request Request) ([]byte, error) {
 	return json.Marshal(fields)
 }
 
-func (c *Client) requestCompletion(ctx context.Context, body []byte, onText func(string) error) (Completion, error) {
+func (c *Client) createHTTPRequest(ctx context.Context, request Request) (*http.Request, error) {
+	body, err := c.encodeRequest(request)
+	if err != nil {
+		return nil, err
+	}
 	url := strings.TrimSuffix(c.settings.BaseURL, "/") + "/chat/completions"
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, url, bytes.NewReader(body))
+	// The http.Request lives as long as the stream. MultiReader drops a reader that is exhausted, which frees
+	// the prompt once it is sent.
+	httpRequest, err := http.NewRequestWithContext(ctx, http.MethodPost, url, io.MultiReader(bytes.NewReader(body)))
+	if err != nil {
+		return nil, err
+	}
+	httpRequest.ContentLength = int64(len(body))
+	httpRequest.Header.Set("Content-Type", "application/json")
+	if c.settings.APIKey != "" {
+		httpRequest.Header.Set("Authorization", "Bearer "+c.settings.APIKey)
+	}
+	return httpRequest, nil
+}
+
+func (c *Client) requestCompletion(ctx context.Context, request Request, onText func(string) error) (Completion, error) {
+	httpRequest, err := c.createHTTPRequest(ctx, request)
 	if err != nil {
 		return Completion{}, fmt.Errorf("create model request: %w", err)
 	}
-	request.Header.Set("Content-Type", "application/json")
-	if c.settings.APIKey != "" {
-		request.Header.Set("Authorization", "Bearer "+c.settings.APIKey)
-	}
-
-	response, err := c.httpClient.Do(request)
+	response, err := c.httpClient.Do(httpRequest)
 	if err != nil {
 		return Completion{}, transientError{fmt.Errorf("call model: %w", err)}
 	}

@@ -3,6 +3,7 @@ package chat
 import (
 	"io/fs"
 	"strings"
+	"sync"
 
 	"udaya/server/internal/content"
 )
@@ -10,6 +11,8 @@ import (
 // Prompts holds the files in content/prompts that make up the instructions for a reply.
 type Prompts struct {
 	rules, english, hindi, childMode, afterCrisis, withPassages, withoutPassages string
+	// instructionsByOptions lets all open streams share the few combinations that exist.
+	instructionsByOptions *sync.Map
 }
 
 type promptOptions struct {
@@ -21,7 +24,7 @@ type promptOptions struct {
 
 // LoadPrompts reads the prompt files.
 func LoadPrompts(files fs.FS) (Prompts, error) {
-	var prompts Prompts
+	prompts := Prompts{instructionsByOptions: &sync.Map{}}
 	for name, field := range map[string]*string{
 		"chat":             &prompts.rules,
 		"language-en":      &prompts.english,
@@ -38,6 +41,11 @@ func LoadPrompts(files fs.FS) (Prompts, error) {
 		*field = text
 	}
 	return prompts, nil
+}
+
+func (p Prompts) getInstructions(options promptOptions) string {
+	instructions, _ := p.instructionsByOptions.LoadOrStore(options, p.composeInstructions(options))
+	return instructions.(string)
 }
 
 // composeInstructions puts the constant part first, so that a model server can cache it.

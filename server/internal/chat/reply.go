@@ -83,7 +83,7 @@ func (r *modelReply) StreamText(ctx context.Context, onText func(string) error) 
 
 // storeExchange outlives a disconnect, so that the app's retry is a replay.
 func (r *modelReply) storeExchange(ctx context.Context, completed exchange) (Outcome, error) {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), storeTimeout)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), completionTimeout)
 	defer cancel()
 	remainingCount, err := r.service.Store.completeReply(ctx, r.request.Account, r.reservation, completed)
 	return createOutcome(completed, remainingCount), err

@@ -15,8 +15,13 @@ import (
 	"udaya/server/internal/safety"
 )
 
-// storeTimeout bounds each phase of a reply that uses the database.
-const storeTimeout = 10 * time.Second
+const (
+	// storeTimeout bounds each use of the database, except the one that completes a reply.
+	storeTimeout = 10 * time.Second
+	// completionTimeout is longer, because heartbeats keep the app waiting and a failure would waste a whole
+	// reply. Thousands of streams that end together queue for the pool.
+	completionTimeout = 45 * time.Second
+)
 
 // The reasons for which a reply does not start.
 var (
@@ -112,7 +117,7 @@ func (s *Service) createModelRequest(request Request) (assistant.Request, []stri
 	messages, followsCrisis := removeDeclinedTurns(request.Messages, s.Classifier)
 	retrieved := s.Index.Retrieve(messages, request.Language, request.ChildMode)
 	return assistant.Request{
-		Instructions: s.Prompts.composeInstructions(promptOptions{
+		Instructions: s.Prompts.getInstructions(promptOptions{
 			language:      request.Language,
 			childMode:     request.ChildMode,
 			followsCrisis: followsCrisis,
