@@ -1,30 +1,171 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import {
+  type DayLog,
+  dayLogSchema,
+  hasListenedEnough,
+  isDayCounted,
+} from '../../core/routine/dayLog';
 import {
   type RoutineItem,
   routineItemSchema,
 } from '../../core/routine/routineItem';
+import {
+  calculateStreak,
+  getEpochDay,
+  MAX_ZONE_DIFFERENCE_DAYS,
+  type StreakHistory,
+  type TimeZoneChange,
+  updateSkippedDays,
+} from '../../core/routine/streak';
+import { listeningRecorded } from '../listeningRecorded';
 import type { SlicePersistence } from '../persistence/persistSlice';
 
-const stateSchema = z.object({ items: z.array(routineItemSchema) });
+/** Today, and each date that a change of time zone can make today again. */
+const MAX_DAY_LOG_COUNT = MAX_ZONE_DIFFERENCE_DAYS + 1;
+const NO_ITEM_IDS: string[] = [];
 
-const initialState: z.infer<typeof stateSchema> = { items: [] };
+const stateSchema = z.object({
+  /** In display order. */
+  items: z.array(routineItemSchema),
+  /** The logs that were created last. Of an older day, only its entry in `countedDays` remains. */
+  recentDayLogs: z.array(dayLogSchema),
+  countedDays: z.array(z.int()),
+  skippedDays: z.array(z.int()),
+});
+
+export type RoutineState = z.infer<typeof stateSchema>;
+
+const initialState: RoutineState = {
+  items: [],
+  recentDayLogs: [],
+  countedDays: [],
+  skippedDays: [],
+};
+
+function findDayLog(state: RoutineState, date: string): DayLog | undefined {
+  return state.recentDayLogs.find(dayLog => dayLog.date === date);
+}
+
+/** Stores the log of `date` with the result of `getChanges`, and updates `countedDays` to match. */
+function updateDayLog(
+  state: RoutineState,
+  date: string,
+  getChanges: (dayLog: DayLog) => Partial<DayLog>,
+): void {
+  const previousLog = findDayLog(state, date) ?? {
+    date,
+    completedItemIds: [],
+    listenedSec: 0,
+  };
+  const dayLog = { ...previousLog, ...getChanges(previousLog) };
+  state.recentDayLogs = [
+    ...state.recentDayLogs.filter(otherLog => otherLog.date !== date),
+    dayLog,
+  ].slice(-MAX_DAY_LOG_COUNT);
+
+  if (isDayCounted(dayLog) !== isDayCounted(previousLog)) {
+    const day = getEpochDay(date);
+    // `original` avoids one Immer proxy call for each day of the history.
+    const otherDays = original(state.countedDays)!.filter(
+      countedDay => countedDay !== day,
+    );
+    state.countedDays = isDayCounted(dayLog) ? [...otherDays, day] : otherDays;
+  }
+}
+
+const getStreakHistory = createSelector(
+  [
+    (state: RoutineState) => state.countedDays,
+    (state: RoutineState) => state.skippedDays,
+  ],
+  (countedDays, skippedDays): StreakHistory => ({
+    countedDays: new Set(countedDays),
+    skippedDays: new Set(skippedDays),
+  }),
+);
 
 export const routineSlice = createSlice({
   name: 'routine',
   initialState,
   reducers: {
-    routineItemSaved(state, { payload: item }: PayloadAction<RoutineItem>) {
-      state.items.push(item);
+    /** Appends the item, or replaces the one with its ID. */
+    routineItemSaved({ items }, { payload: item }: PayloadAction<RoutineItem>) {
+      const index = items.findIndex(({ id }) => id === item.id);
+      items[index === -1 ? items.length : index] = item;
+    },
+    routineItemDeleted(state, { payload: itemId }: PayloadAction<string>) {
+      state.items = state.items.filter(({ id }) => id !== itemId);
+    },
+    routineItemMoved(
+      { items },
+      { payload }: PayloadAction<{ fromIndex: number; toIndex: number }>,
+    ) {
+      items.splice(payload.toIndex, 0, ...items.splice(payload.fromIndex, 1));
+    },
+    itemCompletionChanged(
+      state,
+      {
+        payload: { date, itemId, isCompleted },
+      }: PayloadAction<{ date: string; itemId: string; isCompleted: boolean }>,
+    ) {
+      updateDayLog(state, date, ({ completedItemIds }) => {
+        const otherIds = completedItemIds.filter(id => id !== itemId);
+        return {
+          completedItemIds: isCompleted ? [...otherIds, itemId] : otherIds,
+        };
+      });
+    },
+    timeZoneChanged(state, { payload }: PayloadAction<TimeZoneChange>) {
+      state.skippedDays = updateSkippedDays(state.skippedDays, payload);
     },
   },
-  selectors: { selectRoutineItems: state => state.items },
+  extraReducers(builder) {
+    builder.addCase(listeningRecorded, (state, { payload }) => {
+      const dayLog = findDayLog(state, payload.date);
+      // Further listening changes nothing, and would write to storage every few seconds.
+      if (!dayLog || !hasListenedEnough(dayLog)) {
+        updateDayLog(state, payload.date, ({ listenedSec }) => ({
+          listenedSec: listenedSec + payload.seconds,
+        }));
+      }
+    });
+  },
+  selectors: {
+    selectRoutineItems: state => state.items,
+    selectCompletedItemIds: (state, date: string) =>
+      findDayLog(state, date)?.completedItemIds ?? NO_ITEM_IDS,
+    selectCountedDays: state => getStreakHistory(state).countedDays,
+    selectIsDateCounted: (state, date: string) =>
+      getStreakHistory(state).countedDays.has(getEpochDay(date)),
+    selectStreak: createSelector(
+      [getStreakHistory, (_state: RoutineState, today: string) => today],
+      calculateStreak,
+    ),
+  },
 });
 
 export const routinePersistence: SlicePersistence = {
   version: 1,
   schema: stateSchema,
 };
-export const { routineItemSaved } = routineSlice.actions;
-export const { selectRoutineItems } = routineSlice.selectors;
+export const {
+  routineItemSaved,
+  routineItemDeleted,
+  routineItemMoved,
+  itemCompletionChanged,
+  timeZoneChanged,
+} = routineSlice.actions;
+export const {
+  selectRoutineItems,
+  selectCompletedItemIds,
+  selectCountedDays,
+  selectIsDateCounted,
+  selectStreak,
+} = routineSlice.selectors;

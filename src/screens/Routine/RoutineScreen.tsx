@@ -1,8 +1,82 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../../libs/components/Button/Button';
+import { EmptyState } from '../../../libs/components/Feedback/EmptyState';
+import { Note } from '../../../libs/components/Feedback/Note';
+import { ListCard } from '../../../libs/components/List/ListCard';
+import { SectionHeader } from '../../../libs/components/List/SectionHeader';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
+import { useToday } from '../../../libs/core/hooks/useClock';
+import type { RoutineItem } from '../../../libs/core/routine/routineItem';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import { selectRoutineItems } from '../../../libs/redux/reducers/routineSlice';
+import { ItemSheet } from './ItemSheet';
+import { JapaRow } from './JapaRow';
+import { RoutineList } from './RoutineList';
+import { StreakCalendar } from './StreakCalendar';
+import { StreakCard } from './StreakCard';
+import { Suggestions } from './Suggestions';
 
 export function RoutineScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+  const { t } = useTranslation();
+  const today = useToday();
+  const items = useAppSelector(selectRoutineItems);
+  const hasHistory = useAppSelector(
+    state => state.routine.countedDays.length > 0,
+  );
+  const [editedItem, setEditedItem] = useState<RoutineItem | 'new' | null>(
+    null,
+  );
+  const addItem = (): void => setEditedItem('new');
+  return (
+    <Screen header={<ScreenHeader title={t('routine.title')} />}>
+      {(hasHistory || items.length > 0) && (
+        <>
+          <StreakCard today={today} />
+          <StreakCalendar today={today} />
+        </>
+      )}
+      {items.length === 0 ? (
+        <EmptyState
+          art="motif-diya"
+          title={t('routine.empty.title')}
+          message={t('routine.empty.message')}
+          action={{
+            label: t('routine.empty.action'),
+            icon: 'plus',
+            onPress: addItem,
+          }}
+        />
+      ) : (
+        <>
+          <SectionHeader
+            title={t('routine.myRoutine')}
+            action={
+              <Button
+                label={t('routine.addItem')}
+                icon="plus"
+                variant="text"
+                isSmall
+                onPress={addItem}
+              />
+            }
+          />
+          <RoutineList items={items} today={today} onEdit={setEditedItem} />
+          <Note text={t('routine.rule')} isCentered />
+        </>
+      )}
+      <Suggestions />
+      <ListCard>
+        <JapaRow />
+      </ListCard>
+      {editedItem && (
+        <ItemSheet
+          item={editedItem === 'new' ? undefined : editedItem}
+          onClose={() => setEditedItem(null)}
+        />
+      )}
+    </Screen>
+  );
 }
