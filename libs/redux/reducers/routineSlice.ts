@@ -34,7 +34,7 @@ const NO_ITEM_IDS: string[] = [];
 const stateSchema = z.object({
   /** In display order. */
   items: z.array(routineItemSchema),
-  /** The logs that were created last. Of an older day, only its entry in `countedDays` remains. */
+  /** The logs that were changed last. Of an older day, only its entry in `countedDays` remains. */
   recentDayLogs: z.array(dayLogSchema),
   countedDays: z.array(z.int()),
   skippedDays: z.array(z.int()),

@@ -48,7 +48,9 @@ export function RoutineScreen(): ReactElement {
             icon: 'plus',
             onPress: addItem,
           }}
-        />
+        >
+          <Suggestions />
+        </EmptyState>
       ) : (
         <>
           <SectionHeader
@@ -67,10 +69,10 @@ export function RoutineScreen(): ReactElement {
           <Note text={t('routine.rule')} isCentered />
         </>
       )}
-      <Suggestions />
       <ListCard>
         <JapaRow />
       </ListCard>
+      {items.length > 0 && <Suggestions />}
       {editedItem && (
         <ItemSheet
           item={editedItem === 'new' ? undefined : editedItem}

@@ -33,7 +33,7 @@ export function Suggestions(): ReactElement | null {
       ),
   );
   return (
-    <View style={styles.suggestions}>
+    <View style={[styles.suggestions, items.length === 0 && styles.spaced]}>
       <AppText variant="bodySmall" color="textSecondary" align="center">
         {t(
           items.length === 0
@@ -58,13 +58,13 @@ export function Suggestions(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  suggestions: { gap: 10, paddingBottom: 8 },
+  suggestions: { alignSelf: 'stretch', gap: 10, paddingTop: 4 },
+  spaced: { paddingTop: 20 },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 8,
     rowGap: 12,
-    paddingHorizontal: 16,
   },
 });
