@@ -72,7 +72,7 @@ captureVariants(
 for (const [title, name, cityQuery] of [
   ['ekadashi', /Rama Ekadashi|रमा एकादशी/, 'Edison NJ'],
   ['diwali', /Lakshmi puja|लक्ष्मी पूजन/, 'London'],
-  ['polar', /Sakat Chauth|सकट चौथ/, 'Longyearbyen'],
+  ['polar', /Karva Chauth|करवा चौथ/, 'Tromso'],
 ] as const) {
   captureVariants(`${title} detail`, async ({ page, t, open, capture }) => {
     await open({ time: MORNING, profile: createProfile(cityQuery) });

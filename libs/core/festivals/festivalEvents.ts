@@ -38,7 +38,8 @@ export function listFestivalEvents(
   details: FestivalDetails,
   location: Location,
 ): FestivalEvent[] {
-  const { festivalId, date, puja, parana, moonrise, sunset } = details;
+  const { festivalId, date, windowKind, puja, parana, moonrise, sunset } =
+    details;
   if (festivalId === 'chhath-puja') {
     // The fast begins on the previous evening, so the two offerings are its only fixed times.
     return [
@@ -53,7 +54,10 @@ export function listFestivalEvents(
     ...createEvents('fast', isFast ? details.fastStart : null),
     ...createEvents('puja', puja),
     ...createEvents('observance', isAllDay && !isFast ? window : null),
-    ...createEvents('sunset', isAllDay && isFast ? sunset : null),
+    ...createEvents(
+      'sunset',
+      windowKind === 'daylight' && isAllDay && isFast ? sunset : null,
+    ),
     ...createEvents('moonrise', moonrise),
     ...createEvents('parana', parana),
   ].sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
