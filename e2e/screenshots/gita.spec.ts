@@ -74,8 +74,12 @@ captureVariants('gita search', async ({ page, t, open, capture }) => {
   }
 });
 
-captureVariants('gita daily verse', async ({ open, capture, scroll }) => {
-  await open({ time: '2026-10-22T12:40:00Z' });
-  await scroll(4000);
-  await capture('gita-daily-verse');
-});
+captureVariants(
+  'gita daily verse',
+  async ({ page, t, open, capture, scroll }) => {
+    await open({ time: '2026-10-22T12:40:00Z' });
+    await page.getByRole('button', { name: t('gita.daily.open') }).waitFor();
+    await scroll(4000);
+    await capture('gita-daily-verse');
+  },
+);

@@ -37,6 +37,7 @@ export function CardList<Item>({
         </ListCardItem>
       )}
       maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -101,5 +101,5 @@ export function ChapterScreen({
 
 const styles = StyleSheet.create({
   introduction: { paddingBottom: CARD_GAP },
-  summary: { paddingHorizontal: 8, paddingBottom: 16 },
+  summary: { paddingTop: 6, paddingBottom: 16 },
 });

@@ -6,8 +6,8 @@ import type { VerseScores } from './verseScores';
 const CHANCE_LENGTH = 3;
 
 const GRAM_LENGTH = 4;
-const MIN_GRAM_COUNT = 4;
 const MAX_GRAM_COUNT = 24;
+const MIN_MATCHED_GRAM_COUNT = 4;
 const MIN_MATCHED_GRAM_FRACTION = 0.55;
 
 function listMatchingIndexes(keys: string[], substring: string): number[] {
@@ -24,24 +24,24 @@ function listMatchingIndexes(keys: string[], substring: string): number[] {
 function matchGrams(looseKey: string): VerseScores {
   const { looseKeys } = getSearchIndex();
   const gramCount = Math.min(looseKey.length - GRAM_LENGTH + 1, MAX_GRAM_COUNT);
-  if (gramCount < MIN_GRAM_COUNT) {
-    return new Map();
-  }
-  const fractions: VerseScores = new Map();
+  const matchedCounts = new Map<number, number>();
   for (let offset = 0; offset < gramCount; offset++) {
     const gram = looseKey.slice(offset, offset + GRAM_LENGTH);
     for (const verseIndex of listMatchingIndexes(looseKeys, gram)) {
-      fractions.set(
-        verseIndex,
-        (fractions.get(verseIndex) ?? 0) + 1 / gramCount,
-      );
+      matchedCounts.set(verseIndex, (matchedCounts.get(verseIndex) ?? 0) + 1);
     }
   }
-  return new Map(
-    [...fractions].filter(
-      ([, fraction]) => fraction >= MIN_MATCHED_GRAM_FRACTION,
-    ),
+  const minMatchedCount = Math.max(
+    MIN_MATCHED_GRAM_COUNT,
+    MIN_MATCHED_GRAM_FRACTION * gramCount,
   );
+  const fractions: VerseScores = new Map();
+  matchedCounts.forEach((matchedCount, verseIndex) => {
+    if (matchedCount >= minMatchedCount) {
+      fractions.set(verseIndex, matchedCount / gramCount);
+    }
+  });
+  return fractions;
 }
 
 /** Scores the verses that contain the `foldSanskrit` key `sanskritKey`, or failing that a near spelling of it. */
