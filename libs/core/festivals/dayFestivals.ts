@@ -14,7 +14,8 @@ export interface DayFestival {
   description: string;
 }
 
-function listNavratriRows(
+/** The Navratri that began before `date`, described by the goddess of that date. */
+export function listNavratriRows(
   date: string,
   { t, city, language }: TextContext,
 ): DayFestival[] {

@@ -26,8 +26,8 @@ export interface TextContext extends Formatters {
   city: City;
   /** "7:21 PM" or "11:50 PM – 12:40 AM Thu": a time that is not on `date` has its weekday. */
   formatTiming(timing: Timing, date: string): string;
-  /** "Thu, 5 Nov, 6:31 – 8:35 AM" */
-  formatDatedTiming(timing: Timing): string;
+  /** "Thu, 5 Nov, 6:31 – 8:35 AM", with the year if `today` is given and lies in another. */
+  formatDatedTiming(timing: Timing, today?: string): string;
   /** "Edison, NJ · Eastern time" */
   formatPlace(instant: Instant): string;
 }
@@ -67,9 +67,11 @@ export function createTextContext(
     language,
     city,
     formatTiming,
-    formatDatedTiming(timing) {
+    formatDatedTiming(timing, today) {
       const date = getDisplayedDate(timing.start);
-      return `${formatDate(date, 'shortWeekdayDayMonth')}, ${formatTiming(timing, date)}`;
+      const year = date.slice(0, 4);
+      const yearSuffix = !today || today.startsWith(year) ? '' : ` ${year}`;
+      return `${formatDate(date, 'shortWeekdayDayMonth')}${yearSuffix}, ${formatTiming(timing, date)}`;
     },
     formatPlace: instant =>
       `${getCityLabel(city, language)} · ${formatters.formatTimeZone(instant)}`,

@@ -17,8 +17,9 @@ export function getEventTitle(
 export function describeReminderEvent(
   event: ReminderEvent,
   context: TextContext,
+  today?: string,
 ): string {
-  const timing = context.formatDatedTiming(event);
+  const timing = context.formatDatedTiming(event, today);
   if (!event.festival) return timing;
   const { details, eventKind } = event.festival;
   return `${getEventLabel(details.festivalId, eventKind, context)}: ${timing}`;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../libs/components/Card/Card';
 import { DEITIES, type DeityId } from '../../../libs/core/deities/deities';
 import { CARD_GAP } from '../../../libs/styles';
-import { CarriedEventCard } from './CarriedEventCard';
+import { OngoingFestivals } from './OngoingFestivals';
 import { DeityIntroduction } from './DeityIntroduction';
 import { FeaturedFestival } from './FeaturedFestival';
 
@@ -23,7 +23,7 @@ export const FestivalListHeader = memo(function FestivalListHeader({
         </Card>
       ) : (
         <>
-          <CarriedEventCard />
+          <OngoingFestivals />
           <FeaturedFestival />
         </>
       )}

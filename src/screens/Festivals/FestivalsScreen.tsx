@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../libs/components/Button/IconButton';
@@ -30,12 +30,13 @@ export function FestivalsScreen(): ReactElement {
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
+  const deferredQuery = useDeferredValue(query ?? '');
   const entries = useMemo(
     () =>
       mergeCoincidingVrats(
-        filterFestivals(occurrences, { query: query ?? '', deityId }),
+        filterFestivals(occurrences, { query: deferredQuery, deityId }),
       ),
-    [occurrences, query, deityId],
+    [occurrences, deferredQuery, deityId],
   );
 
   function clearFilters(): void {
@@ -90,8 +91,9 @@ export function FestivalsScreen(): ReactElement {
         <DeityFilter deityId={deityId} onChange={setDeityId} />
       </View>
       <SectionedList
-        // A new key returns the list to its top.
-        key={`${deityId}:${isSearching}`}
+        // A new key returns the list to its top. It also keeps a late layout event from reaching
+        // a shortened list, for which FlashList throws.
+        key={`${deityId}:${deferredQuery}`}
         items={entries}
         getKey={({ festivalId, date }) => `${festivalId}:${date}`}
         getSectionKey={({ date }) => date.slice(0, 7)}

@@ -16,7 +16,7 @@ import {
   countDaysBetween,
 } from '../../../libs/panchang';
 import { useTheme } from '../../../libs/styles';
-import { CarriedEventCard } from './CarriedEventCard';
+import { OngoingFestivals } from './OngoingFestivals';
 import { useOpenFestival } from './useOpenFestival';
 import { useUpcomingFestival } from './useUpcomingFestival';
 
@@ -36,7 +36,7 @@ export function NextFestivalCard(): ReactElement {
     : formatDate(festival.date, 'weekdayDayMonth');
   return (
     <>
-      <CarriedEventCard />
+      <OngoingFestivals />
       <Card
         aria-label={`${caption}: ${festival.name}, ${subtitle}, ${describeCountdown(dayCount, context)}`}
         onPress={() => openFestival(festival)}

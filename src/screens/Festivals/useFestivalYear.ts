@@ -20,6 +20,9 @@ interface Progress {
   occurrences: FestivalOccurrence[];
 }
 
+/** Lets a second screen start with the year that the first one computed. */
+let lastCompleteYear: Progress | undefined;
+
 function appendMonth(
   { key, monthCount, occurrences }: Progress,
   today: string,
@@ -48,16 +51,21 @@ export function useFestivalYear(): {
   const city = useCity();
   const today = useToday();
   const key = `${getLocationKey(city)},${today}`;
-  const computeFirstMonth = (): Progress =>
-    appendMonth({ key, monthCount: 0, occurrences: [] }, today, city);
-  const [progress, setProgress] = useState(computeFirstMonth);
+  const createProgress = (): Progress =>
+    lastCompleteYear?.key === key
+      ? lastCompleteYear
+      : appendMonth({ key, monthCount: 0, occurrences: [] }, today, city);
+  const [progress, setProgress] = useState(createProgress);
   if (progress.key !== key) {
-    setProgress(computeFirstMonth());
+    setProgress(createProgress());
   }
   const isComplete = progress.monthCount === MONTH_COUNT;
 
   useEffect(() => {
-    if (isComplete) return;
+    if (isComplete) {
+      lastCompleteYear = progress;
+      return;
+    }
     const timer = setTimeout(() =>
       setProgress(appendMonth(progress, today, city)),
     );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Note } from '../../../libs/components/Feedback/Note';
 import { useTextContext } from '../../../libs/core/festivals/useTextContext';
 import { getEpochMs } from '../../../libs/core/format/formatters';
-import { useCurrentMinute } from '../../../libs/core/hooks/useClock';
+import { useCurrentMinute, useToday } from '../../../libs/core/hooks/useClock';
 import {
   DAY_LEAD_MINUTES,
   isDailyReminder,
@@ -31,6 +31,7 @@ export function LeadField({
   const context = useTextContext();
   const { t, formatDatedTiming, formatTimeZone } = context;
   const nowMs = useCurrentMinute();
+  const today = useToday();
   const isDaily = event && isDailyReminder(event.reminder);
   const leads =
     isDaily && leadMinutes !== DAY_LEAD_MINUTES
@@ -51,7 +52,7 @@ export function LeadField({
         <Note
           icon="bell-outline"
           text={t('reminders.preview', {
-            time: formatDatedTiming({ start: event.fireAt, end: null }),
+            time: formatDatedTiming({ start: event.fireAt, end: null }, today),
             zone: formatTimeZone(event.fireAt),
           })}
         />

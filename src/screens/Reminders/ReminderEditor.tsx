@@ -6,6 +6,7 @@ import { ListRow } from '../../../libs/components/List/ListRow';
 import { listFestivalEvents } from '../../../libs/core/festivals/festivalEvents';
 import { getEventLabel } from '../../../libs/core/festivals/festivalTexts';
 import { useTextContext } from '../../../libs/core/festivals/useTextContext';
+import { useToday } from '../../../libs/core/hooks/useClock';
 import type { Reminder } from '../../../libs/core/reminders/reminder';
 import {
   describeReminderEvent,
@@ -38,6 +39,7 @@ export function ReminderEditor({
     state => !!selectReminder(state, reminder.id),
   );
   const [draft, setDraft] = useState(reminder);
+  const today = useToday();
   const { event, hasPassed } = useCurrentEvent(draft);
   const { festival } = event;
   const festivalEvents = festival
@@ -50,7 +52,7 @@ export function ReminderEditor({
         <ListRow
           leading={<ReminderIcon reminder={draft} />}
           title={getEventTitle(event, context)}
-          subtitle={describeReminderEvent(event, context)}
+          subtitle={describeReminderEvent(event, context, today)}
         />
       </View>
       {draft.kind === 'festival' && festival && festivalEvents.length > 1 && (

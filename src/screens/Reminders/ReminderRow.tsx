@@ -9,6 +9,7 @@ import {
 } from '../../../libs/components/List/SwipeToDelete';
 import { Sheet } from '../../../libs/components/Sheet/Sheet';
 import { useTextContext } from '../../../libs/core/festivals/useTextContext';
+import { useToday } from '../../../libs/core/hooks/useClock';
 import type { Reminder } from '../../../libs/core/reminders/reminder';
 import {
   describeReminderEvent,
@@ -35,6 +36,7 @@ export function ReminderRow({
   const { saveReminder, disableReminder, deleteReminder } =
     useReminderActions();
   const deleteAction = useDeleteAction(() => deleteReminder(reminder));
+  const today = useToday();
   const { event, hasPassed } = useCurrentEvent(reminder);
   const [editedReminder, setEditedReminder] = useState<Reminder | null>(null);
   const closeEditor = (): void => setEditedReminder(null);
@@ -56,7 +58,7 @@ export function ReminderRow({
           {...deleteAction}
           title={title}
           subtitle={[
-            describeReminderEvent(event, context),
+            describeReminderEvent(event, context, today),
             describeRule(reminder, context),
           ]
             .filter(Boolean)

@@ -53,6 +53,12 @@ describe('Today’s card', () => {
     ).toBeOnTheScreen();
   });
 
+  test('names the current day of Navratri', async () => {
+    await renderCard('2027-10-01T10:00-04:00');
+
+    expect(screen.getByText('Day 2: Brahmacharini')).toBeOnTheScreen();
+  });
+
   test('drops yesterday’s Ekadashi after its parana', async () => {
     await renderCard('2027-01-19T09:15-05:00');
 
@@ -115,9 +121,7 @@ describe('Festival Detail', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Every year' }));
 
     expect(
-      screen.getByText(
-        'We’ll remind you on Mon, 18 Oct, 6:51 PM, Eastern time.',
-      ),
+      screen.getByText('We’ll remind you Mon, 18 Oct, 6:51 PM, Eastern time.'),
     ).toBeOnTheScreen();
   });
 });

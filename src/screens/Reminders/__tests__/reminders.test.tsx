@@ -125,6 +125,12 @@ test('a deleted reminder can be restored', async () => {
   expect(notifications.scheduled).toHaveLength(1);
 });
 
+test('a reminder in another year names the year', async () => {
+  await openReminders([createReminder('custom', { date: '2028-06-01' })]);
+
+  expect(screen.getByText('Thu, 1 Jun 2028, 10:00 AM')).toBeOnTheScreen();
+});
+
 test('a passed reminder says so instead of offering a switch', async () => {
   await openReminders([createReminder('custom', { date: '2027-01-10' })]);
 
