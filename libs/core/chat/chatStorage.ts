@@ -10,6 +10,7 @@ import {
 const RECORD_VERSION = 1;
 /** Far above the question limit; it only keeps a huge paste from making its key unreadable on Android. */
 const MAX_STORED_DRAFT_LENGTH = 100_000;
+const PREFILLED_ID_LENGTH = 200;
 
 const recordSchema = z.object({
   version: z.literal(RECORD_VERSION),
@@ -36,12 +37,12 @@ export function serializeConversation(record: ConversationRecord): string {
   return JSON.stringify({ version: RECORD_VERSION, ...record });
 }
 
-/**
- * Returns the draft ID of a conversation that has no messages yet; afterwards it is the
- * conversation's ID. Each pre-filled question has its own, so that it replaces no other draft.
- */
-export function getNewDraftId(prefilledText?: string): string {
-  return prefilledText ? `new:${prefilledText}` : 'new';
+/** The draft ID of a conversation that has no messages yet; afterwards it is the conversation's ID. */
+export const NEW_DRAFT_ID = 'new';
+
+/** Replaces NEW_DRAFT_ID for a pre-filled question while that draft holds other text. */
+export function getPrefilledDraftId(prefilledText: string): string {
+  return `${NEW_DRAFT_ID}:${truncateText(prefilledText, PREFILLED_ID_LENGTH)}`;
 }
 
 function getDraftKey(draftId: string): string {
@@ -61,8 +62,8 @@ export function writeDraft(
   text: string,
 ): Promise<void> {
   const key = getDraftKey(draftId);
+  // If a removal fails, an empty value hides the old draft, and that write is retried.
   return text === ''
-    ? // If the removal fails, the empty value hides the old draft, and its write is retried.
-      storage.removeItem(key).catch(() => storage.setItem(key, ''))
+    ? storage.removeItem(key).catch(() => storage.setItem(key, ''))
     : storage.setItem(key, truncateText(text, MAX_STORED_DRAFT_LENGTH));
 }

@@ -1,20 +1,37 @@
-import { readDraft, writeDraft } from '../../core/chat/chatStorage';
+import {
+  getPrefilledDraftId,
+  NEW_DRAFT_ID,
+  readDraft,
+  writeDraft,
+} from '../../core/chat/chatStorage';
 import { draftChanged } from '../reducers/chatSlice';
 import type { AppThunk } from '../store';
 
-/** Fills an empty draft from storage, or else with `defaultText`, which is not stored until it is edited. */
-export function loadDraft(
-  draftId: string,
-  defaultText = '',
-): AppThunk<Promise<void>> {
+/** Fills an empty draft from storage. */
+export function loadDraft(draftId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
-    const storedText = await readDraft(storage, draftId).catch(() => null);
-    const text = storedText || defaultText;
+    const text = await readDraft(storage, draftId).catch(() => null);
     const { chat, profile } = getState();
     // The profile is null if "Delete all my data" ran during the read.
     if (text && !chat.drafts[draftId] && profile.profile) {
       dispatch(draftChanged({ draftId, text }));
     }
+  };
+}
+
+/** Returns the draft ID under which `prefilledText` can be edited without replacing a saved draft. */
+export function choosePrefilledDraftId(
+  prefilledText: string,
+): AppThunk<Promise<string>> {
+  return async (dispatch, getState) => {
+    const prefilledId = getPrefilledDraftId(prefilledText);
+    await Promise.all(
+      [NEW_DRAFT_ID, prefilledId].map(id => dispatch(loadDraft(id))),
+    );
+    return !getState().chat.drafts[prefilledId] &&
+      dispatch(canRestoreDraft(NEW_DRAFT_ID, prefilledText))
+      ? NEW_DRAFT_ID
+      : prefilledId;
   };
 }
 

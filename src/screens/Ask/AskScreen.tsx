@@ -5,7 +5,7 @@ import { IconButton } from '../../../libs/components/Button/IconButton';
 import { EmptyState } from '../../../libs/components/Feedback/EmptyState';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { TabHeader } from '../../../libs/components/Screen/TabHeader';
-import { getNewDraftId } from '../../../libs/core/chat/chatStorage';
+import { NEW_DRAFT_ID } from '../../../libs/core/chat/chatStorage';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import { sendQuestion } from '../../../libs/redux/thunks/replyThunks';
@@ -26,11 +26,15 @@ export function AskScreen(): ReactElement {
   const hasConversations = useAppSelector(
     ({ chat }) => chat.recentConversations.length + chat.archivedIds.length > 0,
   );
-  const newDraftId = getNewDraftId();
 
   function startConversation(draft: string): void {
     const conversationId = device.createUuid();
-    dispatch(sendQuestion({ conversationId, options, newDraftId }, draft));
+    dispatch(
+      sendQuestion(
+        { conversationId, options, newDraftId: NEW_DRAFT_ID },
+        draft,
+      ),
+    );
     navigation.navigate('Conversation', { conversationId });
   }
 
@@ -59,7 +63,7 @@ export function AskScreen(): ReactElement {
       footer={
         <>
           <OfflineBanner />
-          <Composer draftId={newDraftId} onSend={startConversation} />
+          <Composer draftId={NEW_DRAFT_ID} onSend={startConversation} />
         </>
       }
     >

@@ -21,7 +21,7 @@ const COUNTER_THRESHOLD = 900;
 
 interface ComposerProps {
   draftId: string;
-  /** Shown when no draft is saved under `draftId`. */
+  /** Shown while no draft is saved under `draftId`. It is saved only once it is edited. */
   defaultText?: string;
   /** Disables sending, not typing. */
   isBlocked?: boolean;
@@ -31,7 +31,7 @@ interface ComposerProps {
 /** The input and its send button. It alone subscribes to the draft, so a keystroke renders nothing else. */
 export function Composer({
   draftId,
-  defaultText,
+  defaultText = '',
   isBlocked = false,
   onSend,
 }: ComposerProps): ReactElement {
@@ -39,7 +39,9 @@ export function Composer({
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const draft = useAppSelector(state => state.chat.drafts[draftId] ?? '');
+  const savedDraft = useAppSelector(state => state.chat.drafts[draftId]);
+  const [isEdited, setIsEdited] = useState(false);
+  const draft = savedDraft || (isEdited ? '' : defaultText);
   const [isFocused, setIsFocused] = useState(false);
   const length = getQuestionLength(draft);
   const limit = MAX_QUESTION_LENGTH;
@@ -52,8 +54,8 @@ export function Composer({
   const placeholder = t('ask.composer.placeholder');
 
   useEffect(() => {
-    dispatch(loadDraft(draftId, defaultText));
-  }, [defaultText, dispatch, draftId]);
+    dispatch(loadDraft(draftId));
+  }, [dispatch, draftId]);
 
   return (
     <Field error={error}>
@@ -69,7 +71,10 @@ export function Composer({
             placeholder={placeholder}
             value={draft}
             style={styles.input}
-            onChangeText={text => dispatch(saveDraft(draftId, text))}
+            onChangeText={text => {
+              setIsEdited(true);
+              dispatch(saveDraft(draftId, text));
+            }}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
           />
@@ -97,8 +102,8 @@ const useStyles = createThemedStyles(({ colors, textScale }) => {
   const text = {
     fontSize: 16 * textScale,
     lineHeight: 24 * textScale,
-    paddingTop: 13,
-    paddingBottom: 13,
+    paddingTop: 7,
+    paddingBottom: 7,
   };
   return {
     frame: {
@@ -107,7 +112,12 @@ const useStyles = createThemedStyles(({ colors, textScale }) => {
       paddingRight: 5,
       borderRadius: RADII.hero,
     },
-    inputBox: { flex: 1, maxHeight: 146, overflow: 'hidden' },
+    inputBox: {
+      flex: 1,
+      maxHeight: 134,
+      marginVertical: 6,
+      overflow: 'hidden',
+    },
     sizer: { ...text, opacity: 0 },
     input: {
       ...text,

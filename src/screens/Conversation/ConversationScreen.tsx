@@ -9,7 +9,6 @@ import {
   SkeletonGroup,
 } from '../../../libs/components/Feedback/Skeleton';
 import { Screen } from '../../../libs/components/Screen/Screen';
-import { getNewDraftId } from '../../../libs/core/chat/chatStorage';
 import {
   findQuestion,
   isConversationFull,
@@ -29,6 +28,7 @@ import { MessageList } from './MessageList';
 import { ReplyOptionsBar } from './ReplyOptionsBar';
 import { useDefaultOptions } from './useDefaultOptions';
 import { useMessages } from './useMessages';
+import { useNewDraftId } from './useNewDraftId';
 import { useQuotaPaywall } from './useQuotaPaywall';
 
 export function ConversationScreen({
@@ -52,7 +52,7 @@ export function ConversationScreen({
     language,
     childMode: params.childMode ?? childMode,
   });
-  const newDraftId = getNewDraftId(params.draft);
+  const newDraftId = useNewDraftId(params.draft);
   useQuotaPaywall(conversationId, options.childMode);
 
   const sendText = useCallback(

@@ -31,7 +31,7 @@ export const QuestionBubble = memo(function QuestionBubble({
   const styles = useStyles();
   const hasFailed = status === 'failed';
   return (
-    <View style={styles.container}>
+    <View testID="question" style={styles.container}>
       <View style={[styles.bubble, hasFailed && styles.failedBubble]}>
         <AppText selectable color={hasFailed ? 'textPrimary' : 'onArtwork'}>
           {text}

@@ -13,7 +13,7 @@ const AVATAR_SIZE = 24;
 export function ReplyFrame({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card style={styles.card}>
+    <Card testID="reply" style={styles.card}>
       <View accessible style={styles.author}>
         <View aria-hidden style={styles.avatar}>
           <ArtImage name="app-icon" width={AVATAR_SIZE} height={AVATAR_SIZE} />

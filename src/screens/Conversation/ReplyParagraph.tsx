@@ -30,7 +30,7 @@ export function ReplyParagraph({
   );
   const marginLeft = (marker ? indentLevel - 1 : indentLevel) * INDENT_WIDTH;
   return (
-    <View accessible style={[styles.row, { marginLeft }]}>
+    <View accessible testID="paragraph" style={[styles.row, { marginLeft }]}>
       {!!marker && (
         <AppText color="accent" style={[textStyle, styles.marker]}>
           {marker}
