@@ -71,6 +71,26 @@ test('dragging a handle reorders the routine', async ({ page }) => {
   ]);
 });
 
+test('an item that is added and moved in the form is drawn in its new position', async ({
+  page,
+}) => {
+  await openApp(page, { slices: { routine: createRoutineState(['Diya']) } });
+  await press(page, 'Routine');
+  await press(page, 'Add item');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Aarti');
+  await press(page, 'Save');
+
+  await press(page, 'Edit Aarti');
+  await press(page, 'Move up');
+  await press(page, 'Back');
+
+  const getRowTop = async (name: string) =>
+    (await page.getByRole('checkbox', { name }).boundingBox())!.y;
+  await expect
+    .poll(async () => (await getRowTop('Diya')) - (await getRowTop('Aarti')))
+    .toBeGreaterThan(48);
+});
+
 test('a flight from Los Angeles to Sydney keeps the streak', async ({
   page,
 }) => {

@@ -13,22 +13,17 @@ import { RoutineRow } from './RoutineRow';
 interface RoutineListProps {
   items: RoutineItem[];
   today: string;
-  onEdit: (item: RoutineItem) => void;
 }
 
 /** The checklist, reordered by dragging a row's handle. */
-export function RoutineList({
-  items,
-  today,
-  onEdit,
-}: RoutineListProps): ReactElement {
+export function RoutineList({ items, today }: RoutineListProps): ReactElement {
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
   const renderItem = useCallback(
     ({ item }: { item: RoutineItem }) => (
-      <RoutineRow item={item} today={today} onEdit={onEdit} />
+      <RoutineRow item={item} today={today} />
     ),
-    [onEdit, today],
+    [today],
   );
   return (
     <ListCard>

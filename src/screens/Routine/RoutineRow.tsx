@@ -12,6 +12,8 @@ import { formatTrackTime } from '../../../libs/core/tracks/trackFormat';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectRoutineReminder } from '../../../libs/redux/reducers/remindersSlice';
 import { createThemedStyles, MIN_TOUCH_SIZE } from '../../../libs/styles';
+import { useAppNavigation } from '../../navigation/routes';
+import type { TodayStackParams } from '../../navigation/stacks/TodayStack';
 import { useTracks } from '../Listen/useTracks';
 import { ChecklistRow } from './ChecklistRow';
 import { useItemMoves } from './useItemMoves';
@@ -47,16 +49,12 @@ function DragHandle({ item }: { item: RoutineItem }): ReactElement {
 interface RoutineRowProps {
   item: RoutineItem;
   today: string;
-  onEdit: (item: RoutineItem) => void;
 }
 
-export function RoutineRow({
-  item,
-  today,
-  onEdit,
-}: RoutineRowProps): ReactElement {
+export function RoutineRow({ item, today }: RoutineRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useAppNavigation<TodayStackParams>();
   const { formatClockTime } = useFormatters();
   const track = useTracks().find(({ id }) => id === item.trackId);
   const reminder = useAppSelector(state =>
@@ -81,7 +79,9 @@ export function RoutineRow({
               icon="pencil-outline"
               label={t('routine.editItem', { title: item.title })}
               variant="plain"
-              onPress={() => onEdit(item)}
+              onPress={() =>
+                navigation.navigate('RoutineItem', { itemId: item.id })
+              }
             />
             <DragHandle item={item} />
           </View>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../libs/components/Button/Button';
@@ -9,10 +9,10 @@ import { SectionHeader } from '../../../libs/components/List/SectionHeader';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
 import { useToday } from '../../../libs/core/hooks/useClock';
-import type { RoutineItem } from '../../../libs/core/routine/routineItem';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectRoutineItems } from '../../../libs/redux/reducers/routineSlice';
-import { ItemSheet } from './ItemSheet';
+import { useAppNavigation } from '../../navigation/routes';
+import type { TodayStackParams } from '../../navigation/stacks/TodayStack';
 import { JapaRow } from './JapaRow';
 import { RoutineList } from './RoutineList';
 import { StreakCalendar } from './StreakCalendar';
@@ -21,15 +21,13 @@ import { Suggestions } from './Suggestions';
 
 export function RoutineScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation<TodayStackParams>();
   const today = useToday();
   const items = useAppSelector(selectRoutineItems);
   const hasHistory = useAppSelector(
     state => state.routine.countedDays.length > 0,
   );
-  const [editedItem, setEditedItem] = useState<RoutineItem | 'new' | null>(
-    null,
-  );
-  const addItem = (): void => setEditedItem('new');
+  const addItem = (): void => navigation.navigate('RoutineItem');
   return (
     <Screen header={<ScreenHeader title={t('routine.title')} />}>
       {(hasHistory || items.length > 0) && (
@@ -65,7 +63,7 @@ export function RoutineScreen(): ReactElement {
               />
             }
           />
-          <RoutineList items={items} today={today} onEdit={setEditedItem} />
+          <RoutineList items={items} today={today} />
           <Note text={t('routine.rule')} isCentered />
         </>
       )}
@@ -73,12 +71,6 @@ export function RoutineScreen(): ReactElement {
         <JapaRow />
       </ListCard>
       {items.length > 0 && <Suggestions />}
-      {editedItem && (
-        <ItemSheet
-          item={editedItem === 'new' ? undefined : editedItem}
-          onClose={() => setEditedItem(null)}
-        />
-      )}
     </Screen>
   );
 }

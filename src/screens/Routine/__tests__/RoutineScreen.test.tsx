@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../../dev/testing/renderApp';
@@ -5,15 +6,25 @@ import {
   createRoutineState,
   listEpochDays,
 } from '../../../../dev/testing/routineState';
+import type { TodayStackParams } from '../../../navigation/stacks/TodayStack';
+import { RoutineItemScreen } from '../RoutineItemScreen';
 import { RoutineScreen } from '../RoutineScreen';
+
+const Stack = createNativeStackNavigator<TodayStackParams>();
 
 async function renderRoutine(
   titles: string[] = [],
   countedDays: number[] = [],
 ) {
-  const { services, store } = await renderWithProviders(<RoutineScreen />, {
-    slices: { routine: createRoutineState(titles, { countedDays }) },
-  });
+  const { services, store } = await renderWithProviders(
+    <Stack.Navigator>
+      <Stack.Screen name="Routine" component={RoutineScreen} />
+      <Stack.Screen name="RoutineItem" component={RoutineItemScreen} />
+    </Stack.Navigator>,
+    {
+      slices: { routine: createRoutineState(titles, { countedDays }) },
+    },
+  );
   const getItems = () => store.getState().routine.items;
   return {
     services,
@@ -60,11 +71,11 @@ test.each([
   },
 );
 
-test('closing the form with typed text asks first', async () => {
+test('leaving the form with typed text asks first', async () => {
   await renderRoutine();
   await openFormWithTitle('Diya');
 
-  await pressButton('Close');
+  await pressButton('Back');
   await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Diya');
