@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import catalog from '../../content/tracks/catalog.json';
 import type { Language } from '../../libs/core/services';
@@ -13,4 +13,11 @@ export function getTrackTitle(trackId: string, language: Language) {
 /** Presses a track's row in Listen or Downloads. */
 export async function pressTrack(page: Page, title: string) {
   await press(page, new RegExp(`^${title}, `));
+}
+
+/** Expects the Player's position to move, which it does only while the browser plays audio. */
+export async function expectAudioToAdvance(page: Page) {
+  const seekBar = page.getByRole('slider');
+  const position = await seekBar.getAttribute('aria-valuetext');
+  await expect(seekBar).not.toHaveAttribute('aria-valuetext', position!);
 }

@@ -19,6 +19,8 @@ export interface Playback {
   phase: 'loading' | 'playing' | 'paused' | 'finished';
   /** False while the audio player does not hold this track; its events are then ignored. */
   isSourceLoaded: boolean;
+  /** Whether the loaded source is the server's stream, not a download. */
+  isStreaming: boolean;
   /** While above 0, events can still carry the position from before a seek. */
   pendingSeekCount: number;
   positionSec: number;
@@ -41,6 +43,7 @@ export function createPlayback(
     queue,
     phase: 'paused',
     isSourceLoaded: false,
+    isStreaming: false,
     pendingSeekCount: 0,
     positionSec: 0,
     durationSec: track.durationSec,

@@ -79,11 +79,12 @@ export const playerSlice = createSlice({
         track: payload.track,
         phase: 'loading',
         isSourceLoaded: false,
+        isStreaming: false,
       });
     },
-    sourceLoaded(state) {
+    sourceLoaded(state, { payload }: PayloadAction<{ isStreaming: boolean }>) {
       state.loadId = null;
-      changePlayback(state, { isSourceLoaded: true });
+      changePlayback(state, { ...payload, isSourceLoaded: true });
     },
     playbackResumed(state) {
       changePlayback(state, { phase: 'loading' });

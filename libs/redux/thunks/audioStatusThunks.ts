@@ -11,16 +11,23 @@ import {
 } from '../reducers/playerSlice';
 import type { AppThunk } from '../store';
 import {
+  canSwitchToDownload,
   failPlayback,
-  pausePlayback,
-  playNextTrack,
   recordListening,
-  resumePlayback,
   seekPlayback,
   updateLooping,
-} from './playerThunks';
+} from './audioSourceThunks';
+import { pausePlayback, playNextTrack, resumePlayback } from './playerThunks';
 
 const RECORDING_INTERVAL_SEC = 5;
+
+/** Loads the downloaded file at the current position, so that playback no longer needs the network. */
+function switchToDownload(): AppThunk {
+  return dispatch => {
+    dispatch(playbackPaused());
+    dispatch(resumePlayback());
+  };
+}
 
 /** Plays the next track of the quick pick, unless `hasTimerEnded`, or else releases the player. */
 function finishTrack(
@@ -46,6 +53,9 @@ export function handleAudioStatus(status: AudioStatus): AppThunk {
   return (dispatch, getState, { services: { clock, connectivity } }) => {
     const { playback: previous, sleepTimer } = getState().player;
     if (previous && status.error) {
+      if (isRunning(previous) && canSwitchToDownload(getState())) {
+        return dispatch(switchToDownload());
+      }
       const code = connectivity.isOnline() ? 'unavailable' : 'offline';
       return dispatch(failPlayback(previous.track, code));
     }
@@ -61,7 +71,8 @@ export function handleAudioStatus(status: AudioStatus): AppThunk {
     ) {
       dispatch(recordListening());
     }
-    if (playback.completedCount !== previous.completedCount) {
+    const hasNewRepetition = playback.completedCount > previous.completedCount;
+    if (hasNewRepetition) {
       dispatch(updateLooping());
     }
 
@@ -78,6 +89,8 @@ export function handleAudioStatus(status: AudioStatus): AppThunk {
       dispatch(playbackPaused());
       dispatch(seekPlayback(0));
       dispatch(resumePlayback());
+    } else if (hasNewRepetition && canSwitchToDownload(getState())) {
+      dispatch(switchToDownload());
     }
   };
 }

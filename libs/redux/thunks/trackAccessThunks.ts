@@ -8,7 +8,8 @@ import { selectSubscription } from '../reducers/subscriptionSlice';
 import type { AppThunk } from '../store';
 import { refreshInstallStatus } from './installThunks';
 
-export type AudioLocation = { uri: string } | { errorCode: ApiErrorCode };
+export type AudioLocation =
+  { uri: string; isStreaming: boolean } | { errorCode: ApiErrorCode };
 
 /** Returns why `track` cannot be played, as far as the phone knows without a request, or null. */
 export function findAccessError(
@@ -45,7 +46,10 @@ export function requestAudioUrl(
         ).unwrap(),
       ]);
       const path = `/audio/${encodeURIComponent(track.audioKey)}`;
-      return { uri: `${services.apiBaseUrl}${path}?token=${token}` };
+      return {
+        uri: `${services.apiBaseUrl}${path}?token=${token}`,
+        isStreaming: true,
+      };
     } catch (error) {
       const errorCode = (error as Partial<ApiError>).code ?? 'unavailable';
       if (errorCode === 'premium_required') {
@@ -64,8 +68,9 @@ export function locateAudio(track: Track): AppThunk<Promise<AudioLocation>> {
     if (errorCode) {
       return { errorCode };
     }
-    return (
-      getState().library.downloads[track.id] ?? dispatch(requestAudioUrl(track))
-    );
+    const file = getState().library.downloads[track.id];
+    return file
+      ? { uri: file.uri, isStreaming: false }
+      : dispatch(requestAudioUrl(track));
   };
 }

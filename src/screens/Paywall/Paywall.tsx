@@ -22,7 +22,7 @@ import { usePurchaseFlow } from './usePurchaseFlow';
 export function Paywall({ onUnlock }: { onUnlock: () => void }): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const sunSize = useWindowDimensions().height * 0.1;
+  const sunSize = useWindowDimensions().height * 0.125;
   const flow = usePurchaseFlow(onUnlock);
   return (
     <ScrollView
@@ -36,7 +36,7 @@ export function Paywall({ onUnlock }: { onUnlock: () => void }): ReactElement {
         sunSize={sunSize}
         style={[
           styles.scene,
-          { paddingTop: top, paddingBottom: sunSize * 1.35 },
+          { paddingTop: top, paddingBottom: sunSize * 1.2 },
         ]}
       >
         <ScreenHeader

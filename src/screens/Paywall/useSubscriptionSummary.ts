@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../../libs/components/Feedback/ToastHost';
-import { useClockValue } from '../../../libs/core/hooks/useClock';
+import { useClockValue, useToday } from '../../../libs/core/hooks/useClock';
 import { useFormatters } from '../../../libs/core/hooks/useFormatters';
 import { useCity } from '../../../libs/core/hooks/useProfile';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
@@ -31,23 +31,22 @@ export function useSubscriptionSummary(): SubscriptionSummary {
   const state = useClockValue(instantMs =>
     getSubscriptionState(subscription, instantMs),
   );
+  const today = useToday();
   const { periodEndsAt } = subscription;
+  const endDate =
+    periodEndsAt && getCivilDate(Date.parse(periodEndsAt), timeZone);
+  const isThisYear = endDate?.slice(0, 4) === today.slice(0, 4);
   return {
     state,
-    date: periodEndsAt
-      ? formatDate(
-          getCivilDate(Date.parse(periodEndsAt), timeZone),
-          'dayMonthYear',
-        )
+    date: endDate
+      ? formatDate(endDate, isThisYear ? 'dayMonth' : 'shortDayMonthYear')
       : '',
     openStorePage: () =>
-      device
-        .openUrl(billing.getCancelInfo().url)
-        .catch(() =>
-          showToast({
-            message: t('premium.settings.storeFailed'),
-            isError: true,
-          }),
-        ),
+      device.openUrl(billing.getCancelInfo().url).catch(() =>
+        showToast({
+          message: t('premium.settings.storeFailed'),
+          isError: true,
+        }),
+      ),
   };
 }

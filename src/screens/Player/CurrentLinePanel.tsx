@@ -47,11 +47,13 @@ export function CurrentLinePanel({
         style={styles.line}
         contentContainerStyle={styles.lineContent}
       >
-        <LineText
-          line={track.lines[lineIndex]}
-          variant="verse"
-          color="onArtwork"
-        />
+        <Touchable onPress={onPress}>
+          <LineText
+            line={track.lines[lineIndex]}
+            variant="verse"
+            color="onArtwork"
+          />
+        </Touchable>
       </ScrollView>
     </View>
   );

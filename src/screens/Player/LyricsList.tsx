@@ -11,7 +11,7 @@ import { useServices } from '../../../libs/core/providers/ServicesProvider';
 import type { Track, TrackLine } from '../../../libs/core/tracks/catalog';
 import { getLocalizedField } from '../../../libs/localization';
 import { useAppDispatch } from '../../../libs/redux/hooks';
-import { seekPlayback } from '../../../libs/redux/thunks/playerThunks';
+import { seekPlayback } from '../../../libs/redux/thunks/audioSourceThunks';
 import { createThemedStyles, RADII, SCREEN_MARGIN } from '../../../libs/styles';
 import { LineText } from './LineText';
 import { useLineIndex } from './useLineIndex';

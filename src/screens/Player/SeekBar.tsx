@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { formatTrackTime } from '../../../libs/core/tracks/trackFormat';
 import { useAppDispatch } from '../../../libs/redux/hooks';
-import { seekPlayback } from '../../../libs/redux/thunks/playerThunks';
+import { seekPlayback } from '../../../libs/redux/thunks/audioSourceThunks';
 import { MIN_TOUCH_SIZE, useTheme } from '../../../libs/styles';
 import { usePlaybackValue } from './usePlaybackValue';
 
@@ -33,7 +33,6 @@ export function SeekBar(): ReactElement {
         minimumTrackTintColor={colors.artworkAccent}
         maximumTrackTintColor={colors.artworkBorder}
         thumbTintColor={colors.onArtwork}
-        thumbSize={14}
         style={styles.slider}
         onSlidingStart={setDraggedSec}
         // A screen reader changes the value without starting a drag.
