@@ -1,0 +1,54 @@
+import { type BirthDetails, computeChart } from '../core/kundli/birthDetails';
+import { listMoonSigns, listNakshatras } from '../core/kundli/moonCandidates';
+import type { Language } from '../core/services';
+import type { ApiSchemas } from './types';
+import { REQUEST_TIMEOUT_MS, udayaApi } from './udayaApi';
+
+interface InsightsQuery {
+  birthDetails: BirthDetails;
+  language: Language;
+}
+
+/** The request holds neither the label nor the birth place. */
+function createRequest({
+  birthDetails,
+  language,
+}: InsightsQuery): ApiSchemas['KundliRequest'] {
+  const chart = computeChart(birthDetails);
+  const { ascendantIndex, moonSignIndex, nakshatraIndex } = chart;
+  return {
+    birthDetailsId: birthDetails.id,
+    birthDate: birthDetails.birthDate,
+    birthTime: birthDetails.birthTime,
+    timeZone: birthDetails.city.timeZone,
+    language,
+    chart: {
+      ascendantIndex,
+      moonSignIndex,
+      nakshatraIndex,
+      otherMoonSignIndexes: listMoonSigns(chart).filter(
+        index => index !== moonSignIndex,
+      ),
+      otherNakshatraIndexes: listNakshatras(chart).filter(
+        index => index !== nakshatraIndex,
+      ),
+      grahas: chart.grahas.map(({ id, longitude }) => ({ id, longitude })),
+    },
+  };
+}
+
+export const kundliApi = udayaApi.injectEndpoints({
+  endpoints: build => ({
+    getKundliInsights: build.query<ApiSchemas['KundliResult'], InsightsQuery>({
+      query: query => ({
+        url: '/kundli',
+        method: 'POST',
+        data: createRequest(query),
+      }),
+      // A request counts against the daily limit, so it finishes even if its screen has closed.
+      keepUnusedDataFor: REQUEST_TIMEOUT_MS / 1000,
+    }),
+  }),
+});
+
+export const { useGetKundliInsightsQuery } = kundliApi;
