@@ -71,7 +71,7 @@ test('the chosen festivals are exported as a calendar file', async ({
   page,
 }) => {
   await openFestivals(page);
-  await press(page, 'Add to your calendar');
+  await press(page, 'Add to calendar');
   await press(page, 'Select none');
   await press(page, /^Diwali/, 'checkbox');
 

@@ -60,11 +60,11 @@ export function describeWindow(
   details: FestivalDetails,
   context: TextContext,
 ): string {
-  const { t, city, formatTimeWithDay } = context;
+  const { t, city, formatTiming } = context;
   const { windowKind, moonrise, date, puja } = details;
   if (windowKind === 'sunrise-to-moonrise' && moonrise) {
     return t('festivals.untilMoonrise', {
-      time: formatTimeWithDay(moonrise, date),
+      time: formatTiming({ start: moonrise, end: null }, date),
     });
   }
   const event = getFestivalEvent(
@@ -74,7 +74,7 @@ export function describeWindow(
   );
   return event.kind === 'fast'
     ? t('festivals.fastFromSunrise', {
-        time: formatTimeWithDay(event.start, date),
+        time: formatTiming(event, date),
       })
     : describeEvent(details, event, context);
 }

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { getI18n } from '../../localization';
-import { getCivilDate } from '../../panchang';
+import { addDays, getLocalTime, type LocalTime } from '../../panchang';
 import { MINUTE_MS } from '../../panchang/time/units';
 import type { City } from '../cities';
 import { getCityLabel } from '../format/cityNames';
@@ -12,6 +12,8 @@ import {
   type Instant,
 } from '../format/formatters';
 import type { Language } from '../services';
+
+const LATE_NIGHT_END_HOUR = 4;
 
 /** An instant, or a span if it has an `end`. */
 export interface Timing {
@@ -41,15 +43,15 @@ export function createTextContext(
   const formatters = createFormatters(t, city.timeZone, uses24HourClock);
   const { formatDate, formatTimeRange, formatTimeWithDay } = formatters;
 
-  /** The date of `instant` once it is rounded to the minute, as the formatters do. */
-  function getDisplayedDate(instant: Instant): string {
-    return getCivilDate(getEpochMs(instant) + MINUTE_MS / 2, city.timeZone);
+  /** Rounds to the minute, as the formatters do. */
+  function getDisplayedTime(instant: Instant): LocalTime {
+    return getLocalTime(getEpochMs(instant) + MINUTE_MS / 2, city.timeZone);
   }
 
-  function formatTiming({ start, end }: Timing, date: string): string {
+  function formatTimes({ start, end }: Timing, date: string): string {
     if (end === null) return formatTimeWithDay(start, date);
-    const startDate = getDisplayedDate(start);
-    if (startDate !== getDisplayedDate(end)) {
+    const startDate = getDisplayedTime(start).date;
+    if (startDate !== getDisplayedTime(end).date) {
       return `${formatTimeWithDay(start, date)} – ${formatTimeWithDay(end, date)}`;
     }
     const time = formatTimeRange(start, end);
@@ -61,6 +63,18 @@ export function createTextContext(
         });
   }
 
+  /** "Monday night, 12:15" can mean either of two nights, so a start after midnight names both weekdays. */
+  function formatTiming(timing: Timing, date: string): string {
+    const start = getDisplayedTime(timing.start);
+    return start.hour < LATE_NIGHT_END_HOUR
+      ? t('festivals.lateNightTime', {
+          time: formatTimes(timing, start.date),
+          previousDay: formatDate(addDays(start.date, -1), 'shortWeekday'),
+          day: formatDate(start.date, 'shortWeekday'),
+        })
+      : formatTimes(timing, date);
+  }
+
   return {
     ...formatters,
     t,
@@ -68,7 +82,7 @@ export function createTextContext(
     city,
     formatTiming,
     formatDatedTiming(timing, today) {
-      const date = getDisplayedDate(timing.start);
+      const date = getDisplayedTime(timing.start).date;
       const year = date.slice(0, 4);
       const yearSuffix = !today || today.startsWith(year) ? '' : ` ${year}`;
       return `${formatDate(date, 'shortWeekdayDayMonth')}${yearSuffix}, ${formatTiming(timing, date)}`;

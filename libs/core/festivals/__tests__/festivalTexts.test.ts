@@ -37,9 +37,13 @@ test.each([
 });
 
 test.each([
-  ['ahoi-ashtami', '2027-10-22', 'Sunrise to moonrise, 12:15 AM Sat'],
+  [
+    'ahoi-ashtami',
+    '2027-10-22',
+    'Sunrise to moonrise, 12:15 AM (Fri–Sat night)',
+  ],
   ['maha-shivaratri', '2027-03-06', 'Puja 11:43 PM – 12:33 AM Sun'],
-  ['janmashtami', '2027-08-25', 'Puja 12:39 – 1:21 AM Thu'],
+  ['janmashtami', '2027-08-25', 'Puja 12:39 – 1:21 AM (Wed–Thu night)'],
 ])(
   'a time of %s after midnight has its weekday',
   (festivalId, date, expected) => {
@@ -48,6 +52,14 @@ test.each([
     );
   },
 );
+
+test('in Hindi a time after midnight names both days of its night', () => {
+  const context = createTextContext('hi', EDISON.city, false);
+
+  expect(
+    describeWindow(computeDetails('ahoi-ashtami', '2027-10-22'), context),
+  ).toContain('रात 12:15 (शुक्र-शनि की रात)');
+});
 
 test('an Ekadashi gives the date of its parana, the city and the zone', () => {
   expect(
