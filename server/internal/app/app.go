@@ -33,6 +33,8 @@ type Dependencies struct {
 	AlertSender  alert.Sender
 	ContentFiles fs.FS
 	AudioFiles   afero.Fs
+	// LoadIndex is the slow step of startup, so replicas in one test process share its result.
+	LoadIndex func() (*retrieval.Index, error)
 	// AllowedOrigins may call the API from a browser.
 	AllowedOrigins []string
 }
@@ -49,7 +51,7 @@ type App struct {
 
 // New loads the content and creates the services on db.
 func New(settings config.Config, db *database.Database, dependencies Dependencies) (*App, error) {
-	index, indexErr := retrieval.LoadIndex(dependencies.ContentFiles)
+	index, indexErr := dependencies.LoadIndex()
 	classifier, classifierErr := safety.LoadClassifier(dependencies.ContentFiles)
 	prompts, promptsErr := chat.LoadPrompts(dependencies.ContentFiles)
 	library, libraryErr := audio.LoadLibrary(dependencies.ContentFiles, dependencies.AudioFiles)

@@ -8,6 +8,7 @@ import (
 	"udaya/server/internal/alert"
 	"udaya/server/internal/assistant"
 	"udaya/server/internal/config"
+	"udaya/server/internal/retrieval"
 	"udaya/server/internal/subscription"
 	"udaya/server/internal/subscription/appstore"
 	"udaya/server/internal/subscription/googleplay"
@@ -16,9 +17,11 @@ import (
 // CreateDependencies returns the real implementation of each dependency that settings configure,
 // and leaves the others unset.
 func CreateDependencies(settings config.Config) (Dependencies, error) {
+	contentFiles := os.DirFS(settings.ContentDirectory)
 	dependencies := Dependencies{
 		Verifiers:    map[subscription.Store]subscription.Verifier{},
-		ContentFiles: os.DirFS(settings.ContentDirectory),
+		ContentFiles: contentFiles,
+		LoadIndex:    func() (*retrieval.Index, error) { return retrieval.LoadIndex(contentFiles) },
 		AudioFiles:   afero.NewReadOnlyFs(afero.NewBasePathFs(afero.NewOsFs(), settings.AudioDirectory)),
 	}
 	var err error

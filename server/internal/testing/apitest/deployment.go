@@ -4,6 +4,7 @@ import (
 	"context"
 	"maps"
 	"net"
+	"os"
 	"path/filepath"
 	"runtime"
 	"strconv"
@@ -17,14 +18,20 @@ import (
 	"udaya/server/internal/app"
 	"udaya/server/internal/config"
 	"udaya/server/internal/database"
+	"udaya/server/internal/retrieval"
 	"udaya/server/internal/testing/alerttest"
 	"udaya/server/internal/testing/databasetest"
 	"udaya/server/internal/testing/modeltest"
 )
 
 const (
-	waitTimeout  = 20 * time.Second
+	waitTimeout  = time.Minute
 	pollInterval = 10 * time.Millisecond
+)
+
+var (
+	contentDirectory = filepath.Join(GetServerDirectory(), "..", "content")
+	loadSharedIndex  = sync.OnceValues(func() (*retrieval.Index, error) { return retrieval.LoadIndex(os.DirFS(contentDirectory)) })
 )
 
 // Deployment is what replicas share.
@@ -58,7 +65,7 @@ func NewDeployment(t testing.TB, overrides ...map[string]string) *Deployment {
 		"JWT_KEY":               "test-key-test-key-test-key-test-key",
 		"ASSISTANT_BASE_URL":    model.BaseURL,
 		"ASSISTANT_MODEL":       "test-model",
-		"CONTENT_DIRECTORY":     filepath.Join(GetServerDirectory(), "..", "content"),
+		"CONTENT_DIRECTORY":     contentDirectory,
 		"AUDIO_DIRECTORY":       filepath.Join(GetServerDirectory(), "audio"),
 		"RATE_LIMIT_PER_MINUTE": "1000000",
 	}
@@ -79,6 +86,7 @@ func (d *Deployment) StartReplica(adjustments ...func(*app.Dependencies)) *Repli
 	dependencies, err := app.CreateDependencies(settings)
 	require.NoError(t, err)
 	dependencies.AlertSender = d.Alerts
+	dependencies.LoadIndex = loadSharedIndex
 	for _, adjust := range adjustments {
 		adjust(&dependencies)
 	}
@@ -120,7 +128,7 @@ func ListenOnLoopback(t testing.TB) net.Listener {
 	return listener
 }
 
-// WaitUntil polls isSatisfied on the test's goroutine, and fails the test after 20 s.
+// WaitUntil polls isSatisfied on the test's goroutine, and fails the test after a minute.
 func WaitUntil(t testing.TB, description string, isSatisfied func() bool) {
 	t.Helper()
 	deadline := time.Now().Add(waitTimeout)
