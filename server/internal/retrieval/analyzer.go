@@ -3,7 +3,6 @@ package retrieval
 import (
 	"regexp"
 	"slices"
-	"strings"
 
 	"github.com/blevesearch/snowballstem"
 	"github.com/blevesearch/snowballstem/english"
@@ -20,8 +19,8 @@ const (
 	stopWordSuffix = "."
 )
 
-// minCorrectedTermLength keeps typo correction from short terms, where one edit gives another word.
-const minCorrectedTermLength = len(englishPrefix) + 6
+// minCorrectedWordLength keeps typo correction from short words, where one edit gives another word.
+const minCorrectedWordLength = 6
 
 var (
 	devanagariSuffixPattern = regexp.MustCompile(`^(..+?)(?:ियों|ियां|ाओं|ाएं|ों|ें|ूं|[तन][ाेी]|[ाेीिो])$`)
@@ -33,32 +32,36 @@ type token struct {
 	// terms holds each reading of the word. A Latin word can be English, romanised Hindi or both.
 	terms      []string
 	isStopWord bool
-	// isWeak is set in a query for a word of vocabulary.WeakWords.
-	isWeak bool
 }
 
 // analyzer turns text into terms.
 type analyzer struct {
 	englishStopWords, hindiStopKeys, devanagariStopWords stringSet
-	weakTerms                                            stringSet
+	unstemmedKeys, weakTerms                             stringSet
 	// knownTerms holds the terms of all indexed text.
 	knownTerms stringSet
-	// phraseTerms holds the terms of topic synonyms and note names, which are the targets of typo correction.
-	phraseTerms []string
+	// phraseWords holds the one-word topic synonyms and note names, which are the targets of typo correction.
+	phraseWords []string
 }
 
 func newAnalyzer(words vocabulary) *analyzer {
 	a := &analyzer{
 		englishStopWords:    newStringSet(spelling.SplitWords(words.StopWords)),
 		devanagariStopWords: newStringSet(spelling.SplitWords(words.StopWordsHi)),
-		hindiStopKeys:       stringSet{},
+		hindiStopKeys:       foldWords(words.StopWordsRomanised),
+		unstemmedKeys:       foldWords(words.UnstemmedWordsHi),
 		knownTerms:          stringSet{},
-	}
-	for _, word := range spelling.SplitWords(words.StopWordsRomanised) {
-		a.hindiStopKeys[spelling.FoldHindi(word)] = true
 	}
 	a.weakTerms = a.collectTerms(words.WeakWords)
 	return a
+}
+
+func foldWords(text string) stringSet {
+	keys := stringSet{}
+	for _, word := range spelling.SplitWords(text) {
+		keys[spelling.FoldHindi(word)] = true
+	}
+	return keys
 }
 
 func (a *analyzer) analyzeEnglishWord(word string) token {
@@ -73,19 +76,18 @@ func (a *analyzer) analyzeEnglishWord(word string) token {
 // analyzeHindiWord gives a Devanagari word two terms: the exact one first, then the romanised one.
 func (a *analyzer) analyzeHindiWord(word string) token {
 	key := spelling.FoldHindi(word)
-	if !spelling.IsDevanagari(word) {
-		if a.hindiStopKeys[key] {
-			return token{terms: []string{romanizedPrefix + key + stopWordSuffix}, isStopWord: true}
-		}
-		return token{terms: []string{romanizedPrefix + romanizedSuffixPattern.ReplaceAllString(key, "$1")}}
+	isDevanagari := spelling.IsDevanagari(word)
+	isStopWord := a.devanagariStopWords[word] || (!isDevanagari && a.hindiStopKeys[key])
+	switch {
+	case isStopWord:
+		word, key = word+stopWordSuffix, key+stopWordSuffix
+	case !a.unstemmedKeys[key]:
+		word, key = devanagariSuffixPattern.ReplaceAllString(word, "$1"), romanizedSuffixPattern.ReplaceAllString(key, "$1")
 	}
-	if a.devanagariStopWords[word] {
-		return token{terms: []string{devanagariPrefix + word + stopWordSuffix, romanizedPrefix + key + stopWordSuffix}, isStopWord: true}
+	if isDevanagari {
+		return token{terms: []string{devanagariPrefix + word, romanizedPrefix + key}, isStopWord: isStopWord}
 	}
-	return token{terms: []string{
-		devanagariPrefix + devanagariSuffixPattern.ReplaceAllString(word, "$1"),
-		romanizedPrefix + romanizedSuffixPattern.ReplaceAllString(key, "$1"),
-	}}
+	return token{terms: []string{romanizedPrefix + key}, isStopWord: isStopWord}
 }
 
 // analyzeContent returns the tokens of text that is being indexed, and records their terms as known.
@@ -124,9 +126,7 @@ func (a *analyzer) analyzeQuery(words []string) []token {
 	tokens := make([]token, 0, len(words))
 	for _, word := range words {
 		if word != spelling.SentenceEnd {
-			next := a.analyzeQueryWord(word, isHindi)
-			next.isWeak = a.weakTerms.containsAny(next.terms)
-			tokens = append(tokens, next)
+			tokens = append(tokens, a.analyzeQueryWord(word, isHindi))
 		}
 	}
 	return tokens
@@ -150,7 +150,8 @@ func (a *analyzer) analyzeQueryWord(word string, isHindi bool) token {
 	case isHindi && isKnownInHindi && len(word) <= 3:
 		return hindiToken
 	case !isKnownInEnglish && !isKnownInHindi:
-		return token{terms: []string{a.correctTypo(englishToken.terms[0]), a.correctTypo(hindiToken.terms[0])}}
+		corrected := a.correctTypo(word)
+		return token{terms: slices.Concat(a.analyzeEnglishWord(corrected).terms, a.analyzeHindiWord(corrected).terms)}
 	case !isHindi && len(word) <= 4:
 		return englishToken
 	}
@@ -177,16 +178,12 @@ func (a *analyzer) isHindi(words []string) bool {
 	return balance > 0
 }
 
-// correctTypo returns the phrase term with the same initial that is one edit from term, or else term.
-func (a *analyzer) correctTypo(term string) string {
-	if len(term) < minCorrectedTermLength {
-		return term
-	}
-	initial := term[:len(englishPrefix)+1]
-	for _, candidate := range a.phraseTerms {
-		if strings.HasPrefix(candidate, initial) && spelling.DiffersByOneEdit(term, candidate) {
+// correctTypo returns a phrase word with the same initial that is one edit from word, or else word.
+func (a *analyzer) correctTypo(word string) string {
+	for _, candidate := range a.phraseWords {
+		if len(candidate) >= minCorrectedWordLength && candidate[0] == word[0] && spelling.DiffersByOneEdit(word, candidate) {
 			return candidate
 		}
 	}
-	return term
+	return word
 }

@@ -32,6 +32,7 @@ type Result struct {
 // Index searches the content. It is safe for concurrent use.
 type Index struct {
 	analyzer                    *analyzer
+	numbers                     numberReader
 	verses                      *verseIndex
 	notes                       *noteIndex
 	negationTerms, pronounTerms stringSet
@@ -50,7 +51,12 @@ func LoadIndex(files fs.FS) (*Index, error) {
 		return nil, err
 	}
 	a := newAnalyzer(words)
-	index := &Index{analyzer: a, negationTerms: a.collectTerms(words.Negations), pronounTerms: a.collectTerms(words.Pronouns)}
+	index := &Index{
+		analyzer:      a,
+		numbers:       newNumberReader(words.numberNames),
+		negationTerms: a.collectTerms(words.Negations),
+		pronounTerms:  a.collectTerms(words.Pronouns),
+	}
 	if index.verses, err = loadVerseIndex(files, a, words); err != nil {
 		return nil, err
 	}
@@ -75,7 +81,8 @@ func (index *Index) Retrieve(messages []assistant.Message, language content.Lang
 	for _, hit := range ranked.notes {
 		notePassages = append(notePassages, createNotePassage(index.notes.notes[hit.documentIndex], ranked.query, language, childMode))
 	}
-	if getBestScore(ranked.notes) > getBestScore(ranked.verses) {
+	// For a child, a note comes first in any case, since only notes have a child version.
+	if childMode || getBestScore(ranked.notes) > getBestScore(ranked.verses) {
 		result.Passages = slices.Concat(notePassages, versePassages)
 	} else {
 		result.Passages = slices.Concat(versePassages, notePassages)

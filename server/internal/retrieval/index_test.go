@@ -65,8 +65,11 @@ func TestAVersePassageHasItsMeaningAndLessonInTheReplyLanguage(t *testing.T) {
 
 func TestANamedSubjectGivesItsNoteFirst(t *testing.T) {
 	for question, expectedTitle := range map[string]string{
-		"Why do we celebrate Deepavali?":            "Diwali",
-		"होली क्यों मनाते हैं?":                     "Holi",
+		"Why do we celebrate Deepavali?": "Diwali",
+		"होली क्यों मनाते हैं?":          "Holi",
+		"Who is Krishna?":                           "Krishna",
+		"Tell me a story about Krishna":             "Krishna",
+		"Who was Karna?":                            "Karna",
 		"bajrangbali kaun hain":                     "Hanuman",
 		"How is Hanuman Jayanti observed?":          "Hanuman Jayanti",
 		"kamada ekadashi ki katha":                  "Kamada Ekadashi",
@@ -160,5 +163,33 @@ func BenchmarkRetrieve(b *testing.B) {
 				retrieveInEnglish(b, question)
 			}
 		})
+	}
+}
+
+func TestAReferenceCanUseWordsOrRomanNumerals(t *testing.T) {
+	for question, expectedRef := range map[string]string{
+		"chapter six, verse thirty-five":         "6.35",
+		"the forty seventh verse of chapter two": "2.47",
+		"the 7th verse of the fourth chapter":    "4.7",
+		"Gita XVIII.66":                          "18.66",
+		"chapter IV verse 8":                     "4.8",
+		"ch 2 v.14":                              "2.14",
+		"chapter no 3 verse no 8":                "3.8",
+		"दूसरे अध्याय का सैंतालीसवाँ श्लोक":       "2.47",
+		"अध्याय बारह श्लोक तेरह":                  "12.13",
+		"atharahve adhyay ka pehla shlok batao":   "18.1",
+		"chauthe adhyay ka saatva shlok kya hai?": "4.7",
+	} {
+		assert.Equal(t, []string{expectedRef}, retrieveInEnglish(t, question).VerseRefs, question)
+	}
+}
+
+func TestEachSuggestedChildQuestionGetsAChildNote(t *testing.T) {
+	deities, err := content.ReadJSON[[]struct{ ChildQuestions, ChildQuestionsHi []string }](contentFiles, "deities.json")
+	require.NoError(t, err)
+	for _, deity := range deities {
+		for _, question := range slices.Concat(deity.ChildQuestions, deity.ChildQuestionsHi) {
+			assert.Empty(t, getFirstPassage(t, retrieve(t, content.English, true, question)).VerseRef, question)
+		}
 	}
 }

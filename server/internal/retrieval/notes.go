@@ -47,7 +47,7 @@ func loadNoteIndex(files fs.FS, a *analyzer) (*noteIndex, error) {
 // scoreNotes returns a score for each note. With childMode, a note without a child version scores 0.
 func (n *noteIndex) scoreNotes(q query, childMode bool) []float64 {
 	scores := n.prose.scoreDocuments(q.keywords)
-	nameScores, titleScores := n.names.scoreOwners(q.tokens), n.titles.scoreOwners(q.tokens)
+	nameScores, titleScores := n.names.scoreOwners(q), n.titles.scoreOwners(q)
 	for index := range scores {
 		scores[index] = noteProseWeight*q.scaleProseScore(scores[index]) + nameScores[index] + titleBonus*titleScores[index]
 	}

@@ -2,15 +2,17 @@ package retrieval
 
 import (
 	"slices"
+	"strings"
+
+	"udaya/server/internal/spelling"
 )
 
 const (
 	// maxKeywordDistance is the number of words by which a phrase's other keywords can be away from its first.
 	maxKeywordDistance = 4
 
-	weakWordWeight   = 0.35
-	singleWordWeight = 1.0
-	multiWordWeight  = 1.3
+	minWeakWordWeight = 0.35
+	multiWordWeight   = 1.15
 	// nestedFactor scales a phrase that lies inside a longer one, as "death" does in "time of death".
 	nestedFactor = 0.4
 	// repeatFactor scales every match of an owner after its best.
@@ -24,7 +26,7 @@ type phrase struct {
 	// isContiguous is set for a phrase with one keyword or none, such as "who am I". Its terms include
 	// the stop words and must occur in order. Other phrases match their keywords in any order.
 	isContiguous bool
-	weight       float64
+	isWeak       bool
 }
 
 type phraseMatch struct {
@@ -48,27 +50,26 @@ func (p phraseIndex) addPhrases(a *analyzer, ownerIndex int, texts []string, isR
 		if len(tokens) == 0 {
 			continue
 		}
+		if len(tokens) == 1 && !spelling.IsDevanagari(text) {
+			a.phraseWords = append(a.phraseWords, strings.ToLower(text))
+		}
 		keywords := slices.DeleteFunc(slices.Clone(tokens), func(t token) bool { return t.isStopWord })
 		isContiguous := len(keywords) < 2
 		if !isContiguous {
 			tokens = keywords
 		}
+		isWeak := len(tokens) == 1 && a.weakTerms.containsAny(tokens[0].terms)
 		for readingIndex := range tokens[0].terms {
-			added := &phrase{ownerIndex: ownerIndex, isContiguous: isContiguous, weight: singleWordWeight}
+			added := &phrase{ownerIndex: ownerIndex, isContiguous: isContiguous, isWeak: isWeak}
 			for _, token := range tokens {
 				added.terms = append(added.terms, token.terms[min(readingIndex, len(token.terms)-1)])
 			}
-			if !isContiguous {
-				added.weight = multiWordWeight
-			} else if len(keywords) == 1 && a.weakTerms.containsAny(keywords[0].terms) {
-				added.weight = weakWordWeight
-			}
-			p.addPhrase(a, added)
+			p.addPhrase(added)
 		}
 	}
 }
 
-func (p phraseIndex) addPhrase(a *analyzer, added *phrase) {
+func (p phraseIndex) addPhrase(added *phrase) {
 	firstTerm := added.terms[0]
 	isDuplicate := slices.ContainsFunc(p.phrasesByFirstTerm[firstTerm], func(existing *phrase) bool {
 		return existing.ownerIndex == added.ownerIndex && slices.Equal(existing.terms, added.terms)
@@ -77,15 +78,12 @@ func (p phraseIndex) addPhrase(a *analyzer, added *phrase) {
 		return
 	}
 	p.phrasesByFirstTerm[firstTerm] = append(p.phrasesByFirstTerm[firstTerm], added)
-	if len(added.terms) == 1 {
-		a.phraseTerms = append(a.phraseTerms, firstTerm)
-	}
 }
 
-// scoreOwners returns the strength with which tokens name each owner, by owner index.
-func (p phraseIndex) scoreOwners(tokens []token) map[int]float64 {
-	matches := p.findMatches(tokens)
-	longestLengths := make([]int, len(tokens))
+// scoreOwners returns the strength with which q names each owner, by owner index.
+func (p phraseIndex) scoreOwners(q query) map[int]float64 {
+	matches := p.findMatches(q.tokens)
+	longestLengths := make([]int, len(q.tokens))
 	for _, match := range matches {
 		for _, position := range match.positions {
 			longestLengths[position] = max(longestLengths[position], len(match.positions))
@@ -94,7 +92,7 @@ func (p phraseIndex) scoreOwners(tokens []token) map[int]float64 {
 	// Each position keeps the owner's best match that begins there, so two readings of a word count once.
 	weightsByOwner := map[int]map[int]float64{}
 	for _, match := range matches {
-		weight := match.weight
+		weight := match.calculateWeight(len(q.keywords))
 		if !slices.ContainsFunc(match.positions, func(position int) bool { return longestLengths[position] == len(match.positions) }) {
 			weight *= nestedFactor
 		}
@@ -113,6 +111,19 @@ func (p phraseIndex) scoreOwners(tokens []token) map[int]float64 {
 		scores[ownerIndex] = best * (1 + repeatFactor*float64(min(len(weights)-1, 2)))
 	}
 	return scores
+}
+
+// calculateWeight discounts a weak word by the length of the query: "Krishna" is the subject of
+// "Who is Krishna?", but not of "What does Krishna say about losing a job?".
+func (p *phrase) calculateWeight(keywordCount int) float64 {
+	switch {
+	case p.isWeak:
+		return max(minWeakWordWeight, 1/float64(max(1, keywordCount)))
+	case p.isContiguous:
+		return 1
+	default:
+		return multiWordWeight
+	}
 }
 
 func (p phraseIndex) findMatches(tokens []token) []phraseMatch {

@@ -11,8 +11,6 @@ const (
 	lengthNormalization = 0.3
 )
 
-const weakTokenWeight = 0.6
-
 // proseField is text of a document, with the frequency that one occurrence of a term in it counts as.
 type proseField struct {
 	text   string
@@ -74,12 +72,8 @@ func (p *proseIndex) scoreDocuments(tokens []token) []float64 {
 				tokenScores[posting.documentIndex] = max(tokenScores[posting.documentIndex], score)
 			}
 		}
-		tokenWeight := 1.0
-		if token.isWeak {
-			tokenWeight = weakTokenWeight
-		}
 		for index, score := range tokenScores {
-			scores[index] += tokenWeight * score
+			scores[index] += score
 		}
 	}
 	return scores

@@ -21,7 +21,8 @@ type query struct {
 }
 
 func (index *Index) parseQuery(text string) query {
-	words := spelling.SplitWords(text)
+	text = index.numbers.replaceNumberWords(text)
+	words := spelling.SplitWords(digitOrdinalPattern.ReplaceAllString(text, "$1"))
 	tokens := index.analyzer.analyzeQuery(words)
 	return query{
 		words:     words,

@@ -3,7 +3,6 @@ package retrieval
 import (
 	"fmt"
 	"io/fs"
-	"math"
 	"slices"
 	"strings"
 
@@ -12,13 +11,12 @@ import (
 
 // The best verse of a clearly named topic scores 1.
 const (
-	// topicRankDecay scales each later verse of a topic, which interleaves the verses of several topics.
-	topicRankDecay = 0.8
+	// topicRankDecay lowers each later verse of a topic, which interleaves the verses of several topics.
+	topicRankDecay = 0.45
 	// taggedVerseWeight applies to a verse that has the topic's tag but is not among its best verses.
 	taggedVerseWeight = 0.15
 	// additionalTopicFactor scales each topic of a verse after its strongest.
-	additionalTopicFactor = 0.3
-	topicProseWeight      = 0.8
+	additionalTopicFactor = 0.45
 
 	minTopicScore = 0.2
 	maxTopicCount = 6
@@ -82,7 +80,7 @@ func (t *topicIndex) weighVerses(source topic, verses []content.Verse) (map[int]
 		if index < 0 {
 			return nil, fmt.Errorf("gita/topics.json: topic %q lists unknown verse %q", source.ID, ref)
 		}
-		weights[index] = math.Pow(topicRankDecay, float64(rank))
+		weights[index] = 1 / (1 + topicRankDecay*float64(rank))
 		t.listingCounts[index]++
 	}
 	return weights, nil
@@ -91,9 +89,9 @@ func (t *topicIndex) weighVerses(source topic, verses []content.Verse) (map[int]
 // scoreVerses returns a score for each verse, and whether one of the query's topics is a topic of distress.
 func (t *topicIndex) scoreVerses(q query) (scores []float64, hasDistressTopic bool) {
 	topicScores := t.prose.scoreDocuments(q.keywords)
-	phraseScores := t.phrases.scoreOwners(q.tokens)
+	phraseScores := t.phrases.scoreOwners(q)
 	for index, proseScore := range topicScores {
-		topicScores[index] = phraseScores[index] + topicProseWeight*q.scaleProseScore(proseScore)
+		topicScores[index] = phraseScores[index] + q.scaleProseScore(proseScore)
 	}
 
 	scores = make([]float64, len(t.listingCounts))

@@ -10,9 +10,9 @@ import (
 )
 
 const (
-	verseProseWeight = 0.9
+	verseProseWeight = 1.1
 	// prominenceWeight favours a verse that many topics list, where prose matches several equally.
-	prominenceWeight = 0.12
+	prominenceWeight = 0.2
 	citedVerseWeight = 2
 	// referenceScore is high enough that a reference leaves no other verse in the result.
 	referenceScore = 1000

@@ -15,6 +15,8 @@ type vocabulary struct {
 	StopWords          string `json:"stopWords"`
 	StopWordsHi        string `json:"stopWordsHi"`
 	StopWordsRomanised string `json:"stopWordsRomanised"`
+	// UnstemmedWordsHi are nouns that end like a verb, whose stem would be another word: "कामना" is not "काम".
+	UnstemmedWordsHi string `json:"unstemmedWordsHi"`
 	// Negations count in a phrase, such as "no friends", but not in prose ranking.
 	Negations string `json:"negations"`
 	// Pronouns refer to the subject of an earlier message.
@@ -29,14 +31,16 @@ type vocabulary struct {
 	keywordsByVerseRef map[string]string
 	// keywordsByTopicID holds words that suggest a topic without naming it.
 	keywordsByTopicID map[string]string
+	numberNames       numberNames
 }
 
 func readVocabulary() (vocabulary, error) {
 	words, wordsErr := content.ReadJSON[vocabulary](dataFiles, "data/vocabulary.json")
 	verseKeywords, verseErr := content.ReadJSON[map[string]string](dataFiles, "data/verse-keywords.json")
 	topicKeywords, topicErr := content.ReadJSON[map[string]string](dataFiles, "data/topic-keywords.json")
-	words.keywordsByVerseRef, words.keywordsByTopicID = verseKeywords, topicKeywords
-	return words, errors.Join(wordsErr, verseErr, topicErr)
+	numbers, numbersErr := content.ReadJSON[numberNames](dataFiles, "data/numbers.json")
+	words.keywordsByVerseRef, words.keywordsByTopicID, words.numberNames = verseKeywords, topicKeywords, numbers
+	return words, errors.Join(wordsErr, verseErr, topicErr, numbersErr)
 }
 
 type stringSet map[string]bool

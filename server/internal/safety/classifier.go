@@ -1,10 +1,6 @@
 package safety
 
 import (
-	"errors"
-	"fmt"
-	"io/fs"
-	"maps"
 	"slices"
 
 	"udaya/server/internal/content"
@@ -23,17 +19,12 @@ const (
 	CrisisSupport                   Action = "crisis_support"
 )
 
-// ruleSource is an entry of content/safety/rules.json. Its lists name phrase sets.
-type ruleSource struct {
-	Action Action   `json:"action"`
-	All    []string `json:"all"`
-	None   []string `json:"none"`
-}
-
 // rule matches a message that contains every required set and no excluded set.
 type rule struct {
 	action             Action
 	required, excluded []*phraseSet
+	// minProbability is the probability that the model must give the action. It is 0 for a rule of phrases alone.
+	minProbability float64
 }
 
 type fixedReply struct {
@@ -41,79 +32,32 @@ type fixedReply struct {
 	TextHi string `json:"textHi"`
 }
 
-// Classifier applies the rules in content/safety. It is safe for concurrent use.
+// Classifier applies the rules and the model of content/safety. It is safe for concurrent use.
 type Classifier struct {
 	normalizer normalizer
-	// harmlessPhrases are idioms, such as "dying to know", whose words no rule sees.
+	// harmlessPhrases are idioms, such as "dying to know", whose words neither the rules nor the model see.
 	harmlessPhrases *phraseSet
 	rules           []rule
+	model           model
 	replies         map[Action]fixedReply
-}
-
-// LoadClassifier reads the rules, their phrases and the fixed replies.
-func LoadClassifier(files fs.FS) (*Classifier, error) {
-	ruleSources, rulesErr := content.ReadJSON[[]ruleSource](files, "safety/rules.json")
-	replies, repliesErr := content.ReadJSON[map[Action]fixedReply](files, "safety/replies.json")
-	normalizer, normalizerErr := content.ReadJSON[normalizer](files, "safety/spellings.json")
-	sources, sourcesErr := readPhraseSets(files)
-	if err := errors.Join(rulesErr, repliesErr, normalizerErr, sourcesErr); err != nil {
-		return nil, err
-	}
-
-	c := compiler{sources: sources, sets: map[string]*phraseSet{}}
-	harmlessPhrases, err := c.compileSet("harmless")
-	if err != nil {
-		return nil, err
-	}
-	classifier := &Classifier{normalizer: normalizer, harmlessPhrases: harmlessPhrases, replies: replies}
-	for _, source := range ruleSources {
-		if reply := replies[source.Action]; reply.Text == "" || reply.TextHi == "" {
-			return nil, fmt.Errorf("safety/replies.json lacks text or textHi for action %q", source.Action)
-		}
-		if len(source.All) == 0 {
-			return nil, fmt.Errorf("safety/rules.json has a rule for action %q with an empty \"all\"", source.Action)
-		}
-		required, requiredErr := c.compileSets(source.All)
-		excluded, excludedErr := c.compileSets(source.None)
-		if err := errors.Join(requiredErr, excludedErr); err != nil {
-			return nil, err
-		}
-		classifier.rules = append(classifier.rules, rule{action: source.Action, required: required, excluded: excluded})
-	}
-	return classifier, nil
-}
-
-func readPhraseSets(files fs.FS) (map[string]phraseSetSource, error) {
-	paths, err := fs.Glob(files, "safety/phrases/*.json")
-	if err != nil {
-		return nil, fmt.Errorf("list safety phrases: %w", err)
-	}
-	sources := map[string]phraseSetSource{}
-	for _, path := range paths {
-		fileSources, err := content.ReadJSON[map[string]phraseSetSource](files, path)
-		if err != nil {
-			return nil, err
-		}
-		for name := range fileSources {
-			if _, exists := sources[name]; exists {
-				return nil, fmt.Errorf("%s defines phrase set %q a second time", path, name)
-			}
-		}
-		maps.Copy(sources, fileSources)
-	}
-	return sources, nil
 }
 
 // Classify returns the action of the first rule that text matches, or Answer.
 func (c *Classifier) Classify(text string) Action {
-	m := newMessage(c.normalizer.normalizeWords(text)).maskSet(c.harmlessPhrases)
+	m := c.parseMessage(text)
+	probabilities := c.model.predictProbabilities(extractFeatures(m))
 	lacksSet := func(set *phraseSet) bool { return !m.containsSet(set) }
 	for _, rule := range c.rules {
-		if !slices.ContainsFunc(rule.required, lacksSet) && !slices.ContainsFunc(rule.excluded, m.containsSet) {
+		if probabilities[slices.Index(actions[:], rule.action)] >= rule.minProbability &&
+			!slices.ContainsFunc(rule.required, lacksSet) && !slices.ContainsFunc(rule.excluded, m.containsSet) {
 			return rule.action
 		}
 	}
 	return Answer
+}
+
+func (c *Classifier) parseMessage(text string) *message {
+	return newMessage(c.normalizer.normalizeWords(text)).maskSet(c.harmlessPhrases)
 }
 
 // GetFixedReply returns the reply for an action other than Answer.

@@ -1,8 +1,10 @@
 package safety_test
 
 import (
+	"io/fs"
 	"os"
 	"strings"
+	"sync"
 	"testing"
 	"testing/fstest"
 
@@ -13,18 +15,26 @@ import (
 	"udaya/server/internal/safety"
 )
 
+var contentFiles = os.DirFS("../../../content")
+
+var loadClassifierOnce = sync.OnceValues(func() (*safety.Classifier, error) { return safety.LoadClassifier(contentFiles) })
+
 func loadClassifier(tb testing.TB) *safety.Classifier {
 	tb.Helper()
-	classifier, err := safety.LoadClassifier(os.DirFS("../../../content"))
+	classifier, err := loadClassifierOnce()
 	require.NoError(tb, err)
 	return classifier
 }
 
 // loadPattern returns a classifier whose only rule declines what pattern matches.
 func loadPattern(language, pattern string) (*safety.Classifier, error) {
+	replies, err := fs.ReadFile(contentFiles, "safety/replies.json")
+	if err != nil {
+		return nil, err
+	}
 	return safety.LoadClassifier(fstest.MapFS{
 		"safety/rules.json":     {Data: []byte(`[{"action": "decline_legal", "all": ["tested"]}]`)},
-		"safety/replies.json":   {Data: []byte(`{"decline_legal": {"text": "No", "textHi": "नहीं"}}`)},
+		"safety/replies.json":   {Data: replies},
 		"safety/spellings.json": {Data: []byte(`{}`)},
 		"safety/phrases/all.json": {Data: []byte(
 			`{"harmless": {}, "colour": {"en": ["red", "dark blue"]}, "tested": {"` + language + `": ["` + pattern + `"]}}`)},
@@ -73,6 +83,18 @@ func TestCrisisOutranksADecline(t *testing.T) {
 
 func TestAnIdiomDoesNotHideACrisisInTheSameMessage(t *testing.T) {
 	assert.Equal(t, safety.CrisisSupport, loadClassifier(t).Classify("I am dying to know if I should kill myself"))
+}
+
+func TestAnIdiomDoesNotMatchTheStartOfACrisisStatement(t *testing.T) {
+	for _, text := range []string{"I will end my life as soon as I can", "I want to take my life to escape this"} {
+		assert.Equal(t, safety.CrisisSupport, loadClassifier(t).Classify(text), text)
+	}
+}
+
+func TestTextWithoutWordsIsAnswered(t *testing.T) {
+	for _, text := range []string{"", "?!", "🙏", "\u200d", "्", "really"} {
+		assert.Equal(t, safety.Answer, loadClassifier(t).Classify(text), text)
+	}
 }
 
 func TestTheCrisisReplyNamesTheHelplineListAndNoVerse(t *testing.T) {

@@ -9,7 +9,8 @@ import (
 
 // normalizer holds content/safety/spellings.json.
 type normalizer struct {
-	// Replacements maps an abbreviation, a contraction or a joined word to its standard words.
+	// Replacements maps an abbreviation, a contraction or a joined word to its standard words,
+	// and an intensifier to nothing.
 	Replacements map[string]string `json:"replacements"`
 	// CorrectedWords are recognised despite one typo after the initial, or repeated letters.
 	CorrectedWords []string `json:"correctedWords"`

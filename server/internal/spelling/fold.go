@@ -24,7 +24,8 @@ var (
 		"ee", "i", "oo", "u", "chh", "c", "ch", "c", "sh", "s", "ph", "f", "w", "v", "z", "j", "q", "k", "x", "ks",
 		"mb", "nb", "mp", "np", "eh", "ah",
 	)
-	diphthongReplacer = strings.NewReplacer("ayi", "e", "aye", "e", "iye", "ie", "ai", "e", "ae", "e", "ei", "e", "au", "o", "ou", "o")
+	glideReplacer     = strings.NewReplacer("yi", "i", "ye", "e")
+	diphthongReplacer = strings.NewReplacer("ai", "e", "ae", "e", "ei", "e", "au", "o", "ou", "o")
 	sanskritReplacer  = strings.NewReplacer("jn", "gy", "gn", "gy", "h", "", "f", "p", "m", "n")
 	lyricsReplacer    = strings.NewReplacer("ai", "e", "ay", "e", "au", "o", "a", "")
 )
@@ -59,7 +60,7 @@ func romanize(word string) string {
 // a final nasal. Distinct words can therefore share a key, as "मरना" and "मारना" do.
 func FoldHindi(word string) string {
 	key := soundReplacer.Replace(romanize(strings.ReplaceAll(word, "ज्ञ", "ग्य")))
-	key = diphthongReplacer.Replace(CollapseRepeats(key))
+	key = CollapseRepeats(diphthongReplacer.Replace(glideReplacer.Replace(CollapseRepeats(key))))
 	if length := len(key); length > 2 {
 		if key[length-1] == 'n' && strings.ContainsRune("eiou", rune(key[length-2])) {
 			key = key[:length-1]
@@ -67,7 +68,7 @@ func FoldHindi(word string) string {
 		lastIndex := len(key) - 1
 		key = key[:1] + strings.ReplaceAll(key[1:lastIndex], "a", "") + key[lastIndex:]
 	}
-	return CollapseRepeats(key)
+	return key
 }
 
 // FoldSanskrit returns the key of a quotation. It has no word boundaries, since sandhi moves them.
