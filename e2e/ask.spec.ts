@@ -167,6 +167,19 @@ test('a citation opens its verse, and the conversation survives a restart', asyn
   ).toBeVisible();
 });
 
+test('"Ask AI" on a verse opens a new conversation with a question about it', async ({
+  page,
+}) => {
+  await openAsk(page);
+  await sendQuestion(page, 'What does Gita 2.47 mean?');
+  await press(page, 'Gita 2.47');
+
+  await press(page, 'Ask AI');
+
+  await expect(getVisibleText(page, 'New conversation')).toBeVisible();
+  await expect(getInput(page)).toHaveValue(/2\.47/);
+});
+
 test('a swipe deletes a conversation on the phone and on the server', async ({
   page,
 }) => {

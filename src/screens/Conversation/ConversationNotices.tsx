@@ -12,7 +12,6 @@ import { useIsOnline } from '../../../libs/core/hooks/useIsOnline';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { HelplinesLink } from '../Helplines/HelplinesLink';
-import { OfflineBanner } from './OfflineBanner';
 import { QuotaCard } from './QuotaCard';
 import { useRemainingCount } from './useRemainingCount';
 
@@ -71,7 +70,6 @@ export function ConversationNotices(
         </>
       )}
       {isConversationFull(messages) && <FullConversationBanner {...props} />}
-      <OfflineBanner />
     </View>
   );
 }

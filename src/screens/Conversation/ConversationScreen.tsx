@@ -25,6 +25,7 @@ import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { ConversationNotices } from './ConversationNotices';
 import { MessageList } from './MessageList';
+import { OfflineBanner } from './OfflineBanner';
 import { ReplyOptionsBar } from './ReplyOptionsBar';
 import { useDefaultOptions } from './useDefaultOptions';
 import { useMessages } from './useMessages';
@@ -100,6 +101,7 @@ export function ConversationScreen({
       isScrollable={false}
       footer={
         <>
+          <OfflineBanner />
           <ReplyOptionsBar options={options} onChange={changeOptions} />
           <Composer
             draftId={conversation ? conversationId : newDraftId}

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../libs/components/Feedback/Banner';
 import { useIsOnline } from '../../../libs/core/hooks/useIsOnline';
+import { useTheme } from '../../../libs/styles';
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return useIsOnline() ? null : (
     <Banner
       icon="cloud-off-outline"
       title={t('common.offline')}
-      message={t('ask.offlineMessage')}
+      // At a large text size the message would leave no room above the keyboard.
+      message={isLargeText ? undefined : t('ask.offlineMessage')}
     />
   );
 }

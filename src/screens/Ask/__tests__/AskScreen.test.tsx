@@ -21,6 +21,8 @@ async function renderAsk() {
   ]);
   await renderWithProviders(<SyncedAskScreen />, { services });
   await screen.findByText('Why a diya?');
+  // FlashList finishes its first layout on the next frame.
+  await act(() => new Promise(requestAnimationFrame));
   return services;
 }
 
