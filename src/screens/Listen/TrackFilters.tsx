@@ -85,8 +85,8 @@ export function TrackFilters({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  deity: { alignItems: 'center', gap: 2 },
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+  deity: { alignItems: 'center', gap: 2, paddingRight: isLargeText ? 12 : 0 },
   ring: {
     padding: 2,
     borderWidth: 2,

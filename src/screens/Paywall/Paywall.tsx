@@ -13,7 +13,7 @@ import { Button } from '../../../libs/components/Button/Button';
 import { LightStatusBar } from '../../../libs/components/Screen/LightStatusBar';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
 import { SunriseScene } from '../../../libs/components/Sky/SunriseScene';
-import { SCREEN_MARGIN, SKY_PALETTES } from '../../../libs/styles';
+import { SCREEN_MARGIN, SKY_PALETTES, useTheme } from '../../../libs/styles';
 import { Benefits } from './Benefits';
 import { OfferSection } from './OfferSection';
 import { PaywallLinks } from './PaywallLinks';
@@ -23,6 +23,8 @@ export function Paywall({ onUnlock }: { onUnlock: () => void }): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const sunSize = useWindowDimensions().height * 0.125;
+  // Taller titles need a taller picture to stay on the dark part of the sky.
+  const pictureHeight = sunSize * (useTheme().isLargeText ? 2.2 : 1.4);
   const flow = usePurchaseFlow(onUnlock);
   return (
     <ScrollView
@@ -36,7 +38,7 @@ export function Paywall({ onUnlock }: { onUnlock: () => void }): ReactElement {
         sunSize={sunSize}
         style={[
           styles.scene,
-          { paddingTop: top, paddingBottom: sunSize * 1.2 },
+          { paddingTop: top, paddingBottom: pictureHeight },
         ]}
       >
         <ScreenHeader
