@@ -8,6 +8,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { Button } from '../../../libs/components/Button/Button';
 import { Note } from '../../../libs/components/Feedback/Note';
+import { useShowToast } from '../../../libs/components/Feedback/ToastHost';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
 import { computeChart } from '../../../libs/core/kundli/birthDetails';
@@ -35,6 +36,7 @@ export function BirthDetailsScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { clock, device } = useServices();
+  const showToast = useShowToast();
   const editedId = route.params?.birthDetailsId;
   const editedPerson = useAppSelector(state =>
     selectBirthDetails(state, editedId),
@@ -79,13 +81,19 @@ export function BirthDetailsScreen({
     setIsSaved(true);
   }
 
+  // On a small screen, a field's error can be out of view.
+  function reportErrors(): void {
+    Keyboard.dismiss();
+    showToast({ message: t('kundli.form.invalid'), isError: true });
+  }
+
   return (
     <Screen
       header={<ScreenHeader title={t('kundli.form.title')} />}
       footer={
         <Button
           label={t('kundli.form.save')}
-          onPress={handleSubmit(saveDetails, Keyboard.dismiss)}
+          onPress={handleSubmit(saveDetails, reportErrors)}
         />
       }
     >

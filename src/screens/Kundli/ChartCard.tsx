@@ -6,6 +6,7 @@ import { AppText } from '../../../libs/components/AppText/AppText';
 import { ArtworkBackground } from '../../../libs/components/Art/ArtworkBackground';
 import { SegmentedControl } from '../../../libs/components/Form/SegmentedControl';
 import { useCalendarNames } from '../../../libs/core/hooks/useCalendarNames';
+import { useLanguage } from '../../../libs/core/hooks/useLanguage';
 import {
   CHART_STYLES,
   type ChartCell,
@@ -39,6 +40,8 @@ export function ChartCard({ chart, houseSigns }: ChartCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const names = useCalendarNames();
   const chartStyle = useAppSelector(selectChartStyle);
+  // One-syllable Hindi labels read as a word unless they are further apart.
+  const separator = useLanguage() === 'hi' ? '\u00A0 ' : ' ';
   const { width } = useWindowDimensions();
   const chartSize = Math.min(
     width - 2 * (SCREEN_MARGIN + PADDING),
@@ -84,7 +87,7 @@ export function ChartCard({ chart, houseSigns }: ChartCardProps): ReactElement {
             names.getSignName(signIndex),
           )}
         {rows.map(({ center, labels }) =>
-          renderLabel('grahas', center, labels.join(' ')),
+          renderLabel('grahas', center, labels.join(separator)),
         )}
       </Fragment>
     );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { useLanguage } from '../../../libs/core/hooks/useLanguage';
 import type { Point } from '../../../libs/core/kundli/chartLayout';
 import { FONTS, useTheme } from '../../../libs/styles';
 
@@ -15,6 +16,8 @@ const KINDS = {
   grahas: { fontFamily: FONTS.semiBold, size: 4.3, color: 'onArtwork' },
   title: { fontFamily: FONTS.medium, size: 5.6, color: 'artworkAccent' },
 } as const;
+/** Devanagari needs a larger size to be legible, and its labels are narrow enough for it. */
+const HINDI_SCALE = 1.08;
 const BOX_WIDTH = 50;
 const BOX_HEIGHT = 8;
 
@@ -40,6 +43,7 @@ export function ChartLabel({
 }: ChartLabelProps): ReactElement {
   const { colors } = useTheme();
   const { fontFamily, size, color } = KINDS[kind];
+  const scale = useLanguage() === 'hi' ? HINDI_SCALE : 1;
   const unit = chartSize / 100;
   return (
     <Text
@@ -53,7 +57,7 @@ export function ChartLabel({
           width: BOX_WIDTH * unit,
           lineHeight: BOX_HEIGHT * unit,
           fontFamily,
-          fontSize: size * unit,
+          fontSize: size * scale * unit,
           color: colors[color],
         },
       ]}
