@@ -21,7 +21,7 @@ import (
 
 // gcPercent replaces Go's default of 100. Open streams are long-lived and allocate little, so collecting
 // sooner costs little time and saves much memory.
-const gcPercent = 25
+const gcPercent = 20
 
 // Run is the life of a server process: it starts a replica and returns after SIGINT or SIGTERM has drained it.
 func Run(settings config.Config, dependencies Dependencies) error {
