@@ -14,7 +14,11 @@ function createRoutine([diya, verse, chalisa]: string[]): RoutineState {
       { id: 'chalisa', title: chalisa, trackId: 'hanuman-chalisa' },
     ],
     recentDayLogs: [
-      { date: TODAY, completedItemIds: ['diya', 'verse'], listenedSec: 0 },
+      {
+        date: TODAY,
+        completedItemIds: ['diya', 'verse'],
+        listenedSecByTrackId: {},
+      },
     ],
     countedDays: [
       ...listEpochDays('2026-10-04', 3),

@@ -57,3 +57,14 @@ export function createAppStore(services: Services): {
   });
   return { store, persistor: persistStore(store) };
 }
+
+/** Creates the store and resolves once it has read its saved state. */
+export async function loadAppStore(
+  services: Services,
+): Promise<ReturnType<typeof createAppStore>> {
+  const { store, persistor } = createAppStore(services);
+  await new Promise<void>(resolve =>
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
+  );
+  return { store, persistor };
+}

@@ -8,6 +8,7 @@ import { useConversationSync } from '../screens/Ask/useConversationSync';
 import { useSubscriptionSync } from '../screens/Paywall/useSubscriptionSync';
 import { usePlaybackSync } from '../screens/Player/usePlaybackSync';
 import { useReminderSync } from '../screens/Reminders/useReminderSync';
+import { useTimeZoneChangeSync } from '../screens/Routine/useTimeZoneChangeSync';
 
 /** Runs the work that belongs to no screen, for as long as there is a profile. */
 export function BackgroundSync(): null {
@@ -24,5 +25,6 @@ export function BackgroundSync(): null {
   usePlaybackSync();
   useReminderSync();
   useSubscriptionSync();
+  useTimeZoneChangeSync();
   return null;
 }

@@ -26,7 +26,12 @@ export type RootParams = {
   Location: undefined;
   FestivalDetail: { festivalId: string; date: string };
   FestivalExport: undefined;
-  ReminderForm: { kind: 'custom' | 'yearlyTithi'; date?: string };
+  /** With `reminderId` the form edits that reminder. */
+  ReminderForm: {
+    kind: 'custom' | 'yearlyTithi';
+    date?: string;
+    reminderId?: string;
+  };
   /** Without `conversationId` it starts a new conversation, whose input holds `draft`. */
   Conversation: {
     conversationId?: string;

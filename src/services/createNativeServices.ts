@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import type { Services } from '../../libs/core/services';
+import { refillNotifications } from '../../libs/redux/refillNotifications';
 import { createNativeAudioPlayer } from './audio';
 import { systemClock } from './clock';
 import { createNativeConnectivity } from './connectivity';
@@ -20,7 +21,7 @@ export function createNativeServices({
   apiBaseUrl,
   billing,
 }: Pick<Services, 'apiBaseUrl' | 'billing'>): Services {
-  return {
+  const services: Services = {
     apiBaseUrl,
     billing,
     audio: createNativeAudioPlayer(),
@@ -30,7 +31,9 @@ export function createNativeServices({
     files: nativeFiles,
     haptics: nativeHaptics,
     location: nativeLocation,
-    notifications: createNativeNotifications(),
+    notifications: createNativeNotifications(() =>
+      refillNotifications(services),
+    ),
     secureStorage: keychainStorage,
     share: nativeShare,
     speech: createNativeSpeech(),
@@ -38,4 +41,5 @@ export function createNativeServices({
     DatePicker: NativeDatePicker,
     datePickerPresentation: Platform.OS === 'ios' ? 'inline' : 'dialog',
   };
+  return services;
 }

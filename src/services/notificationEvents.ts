@@ -28,8 +28,13 @@ function convertEvent(
   };
 }
 
-/** Must run while the entry module loads: Android starts background events without any component. */
-export function observeNotificationEvents(): NotificationEvents {
+/**
+ * Must run while the entry module loads: Android starts background events without any component.
+ * A delivery that has no listener goes to `onHeadlessDelivery`.
+ */
+export function observeNotificationEvents(
+  onHeadlessDelivery?: () => Promise<void>,
+): NotificationEvents {
   const listeners = new Set<Listener>();
   const pressedIds = new Set<string>();
   let undeliveredPress: NotificationEvent | undefined;
@@ -55,7 +60,9 @@ export function observeNotificationEvents(): NotificationEvents {
     if (detail.notification && type === EventType.PRESS) {
       await handlePress(detail.notification);
     } else if (detail.notification && type === EventType.DELIVERED) {
-      await emitEvent(convertEvent('delivered', detail.notification));
+      await (listeners.size > 0
+        ? emitEvent(convertEvent('delivered', detail.notification))
+        : onHeadlessDelivery?.());
     }
   }
 

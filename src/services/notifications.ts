@@ -72,8 +72,10 @@ async function cancelFutureTriggersExcept(ids: Set<string>): Promise<void> {
   }
 }
 
-export function createNativeNotifications(): Notifications {
-  const events = observeNotificationEvents();
+export function createNativeNotifications(
+  onHeadlessDelivery?: () => Promise<void>,
+): Notifications {
+  const events = observeNotificationEvents(onHeadlessDelivery);
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {

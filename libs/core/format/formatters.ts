@@ -91,10 +91,13 @@ export function createFormatters(
     return uses24HourClock ? '' : t(`common.dayPeriods.${getDayPeriod(hour)}`);
   }
 
-  function formatLocalTime(time: ClockTime): string {
+  function formatLocalTime(
+    time: ClockTime,
+    period = formatPeriod(time),
+  ): string {
     return t('common.time', {
       digits: formatDigits(time),
-      period: formatPeriod(time),
+      period,
     }).trim();
   }
 
@@ -140,7 +143,13 @@ export function createFormatters(
     },
     formatTimeWithDay(instant, referenceDate) {
       const localTime = getRoundedTime(instant);
-      const time = formatLocalTime(localTime);
+      // In Hindi, a weekday's "night" would be read as the night that follows that day.
+      const isEarly =
+        !uses24HourClock && getDayPeriod(localTime.hour) === 'lateNight';
+      const time = formatLocalTime(
+        localTime,
+        isEarly ? t('common.dayPeriods.earlyHours') : undefined,
+      );
       return localTime.date === referenceDate
         ? time
         : t('common.timeWithDay', {

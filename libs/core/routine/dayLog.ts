@@ -6,13 +6,15 @@ export const dayLogSchema = z.object({
   date: z.iso.date(),
   /** The ID of a deleted item stays, so that deleting an item changes no day. */
   completedItemIds: z.array(z.string()),
-  listenedSec: z.number().min(0),
+  listenedSecByTrackId: z.record(z.string(), z.number().min(0)),
 });
 
 export type DayLog = z.infer<typeof dayLogSchema>;
 
-export function hasListenedEnough({ listenedSec }: DayLog): boolean {
-  return listenedSec >= MIN_LISTENED_SEC;
+export function hasListenedEnough({ listenedSecByTrackId }: DayLog): boolean {
+  return Object.values(listenedSecByTrackId).some(
+    seconds => seconds >= MIN_LISTENED_SEC,
+  );
 }
 
 export function isDayCounted(dayLog: DayLog): boolean {

@@ -62,7 +62,7 @@ function updateDayLog(
   const previousLog = findDayLog(state, date) ?? {
     date,
     completedItemIds: [],
-    listenedSec: 0,
+    listenedSecByTrackId: {},
   };
   const dayLog = { ...previousLog, ...getChanges(previousLog) };
   state.recentDayLogs = [
@@ -127,15 +127,21 @@ export const routineSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    builder.addCase(listeningRecorded, (state, { payload }) => {
-      const dayLog = findDayLog(state, payload.date);
-      // Further listening changes nothing, and would write to storage every few seconds.
-      if (!dayLog || !hasListenedEnough(dayLog)) {
-        updateDayLog(state, payload.date, ({ listenedSec }) => ({
-          listenedSec: listenedSec + payload.seconds,
-        }));
-      }
-    });
+    builder.addCase(
+      listeningRecorded,
+      (state, { payload: { date, trackId, seconds } }) => {
+        const dayLog = findDayLog(state, date);
+        // Further listening changes nothing, and would write to storage every few seconds.
+        if (!dayLog || !hasListenedEnough(dayLog)) {
+          updateDayLog(state, date, ({ listenedSecByTrackId }) => ({
+            listenedSecByTrackId: {
+              ...listenedSecByTrackId,
+              [trackId]: (listenedSecByTrackId[trackId] ?? 0) + seconds,
+            },
+          }));
+        }
+      },
+    );
   },
   selectors: {
     selectRoutineItems: state => state.items,

@@ -29,11 +29,14 @@ export function canSwitchToDownload({ player, library }: RootState): boolean {
 
 export function recordListening(): AppThunk {
   return (dispatch, getState, { services }) => {
-    const seconds = Math.floor(getState().player.playback?.unrecordedSec ?? 0);
-    if (seconds > 0) {
+    const { playback } = getState().player;
+    if (playback && playback.unrecordedSec >= 1) {
+      const seconds = Math.floor(playback.unrecordedSec);
       const { timeZone } = selectProfile(getState()).city;
       const date = getCivilDate(services.clock.getTime(), timeZone);
-      dispatch(listeningRecorded({ date, seconds }));
+      dispatch(
+        listeningRecorded({ date, trackId: playback.track.id, seconds }),
+      );
     }
   };
 }

@@ -3,6 +3,8 @@ import { udayaApi } from '../../api/udayaApi';
 import { allDataErased, SLICE_KEY_PREFIX } from '../persistence/persistSlice';
 import { purgeCompleted, purgeQueued } from '../reducers/purgeSlice';
 import type { AppThunk } from '../store';
+import { abortAllReplies } from './activeReplies';
+import { closePlayback } from './playerThunks';
 
 /** Asks the server to purge the install's data if that is still owed. A failure leaves it queued. */
 export function sendPendingPurge(): AppThunk<Promise<void>> {
@@ -27,8 +29,10 @@ export function sendPendingPurge(): AppThunk<Promise<void>> {
  */
 export function eraseAllData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, storage }) => {
-    const { audio, files, notifications, speech } = services;
-    audio.stop();
+    const { files, notifications, speech } = services;
+    // A reply that is still streaming would store its conversation again.
+    dispatch(abortAllReplies());
+    dispatch(closePlayback());
     const [downloads, keys] = await Promise.all([
       files.list(),
       storage.getAllKeys(),

@@ -26,7 +26,7 @@ import {
 } from '../../../libs/redux/reducers/kundliSlice';
 import type { RootParams } from '../../navigation/routes';
 import { BirthTimeNote } from '../Kundli/BirthTimeNote';
-import { DiscardGuard } from '../Reminders/DiscardGuard';
+import { DiscardGuard } from '../../../libs/components/Form/DiscardGuard';
 import { BirthFields } from './BirthFields';
 
 export function BirthDetailsScreen({

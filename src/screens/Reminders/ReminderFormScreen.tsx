@@ -25,20 +25,15 @@ import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectReminder } from '../../../libs/redux/reducers/remindersSlice';
 import type { RootParams } from '../../navigation/routes';
 import { CustomTimeFields } from './CustomTimeFields';
-import { DiscardGuard } from './DiscardGuard';
+import { DiscardGuard } from '../../../libs/components/Form/DiscardGuard';
 import { LeadField } from './LeadField';
 import { useReminderActions } from './useReminderActions';
 import { YearlyTithiFields } from './YearlyTithiFields';
 
-export type ReminderFormParams = {
-  /** With `reminderId` the form edits that reminder. */
-  ReminderForm: RootParams['ReminderForm'] & { reminderId?: string };
-};
-
 export function ReminderFormScreen({
   navigation,
   route,
-}: NativeStackScreenProps<ReminderFormParams, 'ReminderForm'>): ReactElement {
+}: NativeStackScreenProps<RootParams, 'ReminderForm'>): ReactElement {
   const { kind, date, reminderId } = route.params;
   const { t } = useTranslation();
   const { device } = useServices();

@@ -19,7 +19,6 @@ import {
 import { useTheme } from '../../../libs/styles';
 import { useAppNavigation } from '../../navigation/routes';
 import { ReminderEditor } from './ReminderEditor';
-import type { ReminderFormParams } from './ReminderFormScreen';
 import { ReminderIcon } from './ReminderIcon';
 import { useCurrentEvent } from './useCurrentEvent';
 import { useReminderActions } from './useReminderActions';
@@ -32,7 +31,7 @@ export function ReminderRow({
   const context = useTextContext();
   const { t } = context;
   const { isLargeText } = useTheme();
-  const navigation = useAppNavigation<ReminderFormParams>();
+  const navigation = useAppNavigation();
   const { saveReminder, disableReminder, deleteReminder } =
     useReminderActions();
   const deleteAction = useDeleteAction(() => deleteReminder(reminder));

@@ -17,7 +17,7 @@ import { selectRoutineReminder } from '../../../libs/redux/reducers/remindersSli
 import { selectRoutineItems } from '../../../libs/redux/reducers/routineSlice';
 import { saveRoutineItem } from '../../../libs/redux/thunks/routineThunks';
 import type { TodayStackParams } from '../../navigation/stacks/TodayStack';
-import { DiscardGuard } from '../Reminders/DiscardGuard';
+import { DiscardGuard } from '../../../libs/components/Form/DiscardGuard';
 import { useRequestNotificationPermission } from '../Reminders/useRequestNotificationPermission';
 import { DeleteItemButton } from './DeleteItemButton';
 import { PositionField } from './PositionField';

@@ -9,11 +9,9 @@ import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectStreak } from '../../../libs/redux/reducers/routineSlice';
 import { useAppNavigation } from '../../navigation/routes';
 import type { TodayStackParams } from '../../navigation/stacks/TodayStack';
-import { useTimeZoneChangeSync } from './useTimeZoneChangeSync';
 
 /** The streak in Today's header, which stays mounted under every other screen. */
 export function StreakButton(): ReactElement {
-  useTimeZoneChangeSync();
   const { t } = useTranslation();
   const navigation = useAppNavigation<TodayStackParams>();
   const today = useToday();

@@ -80,3 +80,21 @@ test('the background task waits for the listener', async () => {
 
   expect(isListenerDone).toBe(true);
 });
+
+test('a delivery without a listener goes to the headless handler', async () => {
+  const onHeadlessDelivery = jest.fn();
+  observeNotificationEvents(onHeadlessDelivery);
+
+  await sendEvent('onBackgroundEvent', EventType.DELIVERED);
+
+  expect(onHeadlessDelivery).toHaveBeenCalledTimes(1);
+});
+
+test('a delivery with a listener does not go to the headless handler', async () => {
+  const onHeadlessDelivery = jest.fn();
+  collectEvents(observeNotificationEvents(onHeadlessDelivery));
+
+  await sendEvent('onBackgroundEvent', EventType.DELIVERED);
+
+  expect(onHeadlessDelivery).not.toHaveBeenCalled();
+});

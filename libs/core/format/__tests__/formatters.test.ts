@@ -80,3 +80,9 @@ test('a zone without a common name shows its offset on that date', () => {
 test('a western offset has a minus sign', () => {
   expect(formatUtcOffset(-210)).toBe('UTC−3:30');
 });
+
+test('a Hindi time after midnight cannot be read as the night that follows its weekday', () => {
+  expect(hindi.formatTimeWithDay('2027-01-12T06:42:00Z', '2027-01-11')).toBe(
+    'मंगल तड़के 1:42',
+  );
+});

@@ -29,8 +29,12 @@ function untickItem(itemId: string) {
   return itemCompletionChanged({ date: TODAY, itemId, isCompleted: false });
 }
 
-function recordListening(seconds: number, date = TODAY) {
-  return listeningRecorded({ date, seconds });
+function recordListening(
+  seconds: number,
+  date = TODAY,
+  trackId = 'gayatri-mantra',
+) {
+  return listeningRecorded({ date, trackId, seconds });
 }
 
 test.each([
@@ -64,6 +68,11 @@ test.each([
     '60 seconds of listening count the day',
     [recordListening(55), recordListening(5)],
     1,
+  ],
+  [
+    'listening does not add up across tracks',
+    [recordListening(40), recordListening(40, TODAY, 'om-chanting')],
+    0,
   ],
   [
     'listening does not add up across midnight',

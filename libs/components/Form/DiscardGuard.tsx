@@ -6,7 +6,7 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../../libs/components/Sheet/ConfirmSheet';
+import { ConfirmSheet } from '../Sheet/ConfirmSheet';
 
 /** Asks before the screen is left while it has unsaved changes. */
 export function DiscardGuard({
@@ -23,10 +23,10 @@ export function DiscardGuard({
   return (
     blockedAction && (
       <ConfirmSheet
-        title={t('reminders.form.discardTitle')}
-        message={t('reminders.form.discardMessage')}
-        confirmLabel={t('reminders.form.discard')}
-        cancelLabel={t('reminders.form.keepEditing')}
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />
