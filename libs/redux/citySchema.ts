@@ -4,7 +4,7 @@ import type { City } from '../core/cities';
 import { isKnownTimeZone } from '../panchang';
 
 /** A stored city is a full copy, so that it outlives a change of the bundled list. */
-export const citySchema: z.ZodType<City> = z.object({
+export const citySchema: z.ZodType<City, City> = z.object({
   id: z.string(),
   name: z.string(),
   nameHi: z.string().nullable(),

@@ -24,8 +24,8 @@ import type { FeedbackAction } from './Banner';
 
 const TIMEOUT_MS = 4000;
 const TIMEOUT_WITH_ACTION_MS = 8000;
-/** Clears the tab bar or a screen's footer. */
-const BOTTOM_OFFSET = 80;
+/** Clears the tab bar with the mini player, or a screen's footer. */
+const BOTTOM_OFFSET = 124;
 
 export interface Toast {
   message: string;

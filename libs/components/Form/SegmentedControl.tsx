@@ -7,7 +7,12 @@ import {
 } from 'react-native';
 
 import { useServices } from '../../core/providers/ServicesProvider';
-import { createThemedStyles, getHitSlop, RADII } from '../../styles';
+import {
+  createThemedStyles,
+  getHitSlop,
+  MIN_TOUCH_SIZE,
+  RADII,
+} from '../../styles';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
@@ -28,6 +33,9 @@ interface SegmentedControlProps<Value> {
   segments: Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Drawn before the segments. */
+  icon?: IconName;
+  isOnArtwork?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,15 +44,32 @@ export function SegmentedControl<Value extends string | number>({
   segments,
   value,
   onChange,
+  icon,
+  isOnArtwork = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { haptics } = useServices();
   const styles = useStyles();
+  const [selectedColor, restingColor] = isOnArtwork
+    ? (['onArtworkAccent', 'onArtwork'] as const)
+    : (['textPrimary', 'textSecondary'] as const);
+  const selectedStyle = isOnArtwork
+    ? styles.selectedOnArtwork
+    : styles.selected;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isOnArtwork && styles.trackOnArtwork, style]}
+    >
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={18} color={restingColor} />
+        </View>
+      )}
       {segments.map(segment => {
         const isSelected = segment.value === value;
-        const color = isSelected ? 'textPrimary' : 'textSecondary';
+        const color = isSelected ? selectedColor : restingColor;
         return (
           <Touchable
             key={segment.value}
@@ -55,7 +80,7 @@ export function SegmentedControl<Value extends string | number>({
               top: getHitSlop(SEGMENT_HEIGHT),
               bottom: getHitSlop(SEGMENT_HEIGHT),
             }}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isSelected && selectedStyle]}
             onPress={() => {
               haptics.trigger('selection');
               onChange(segment.value);
@@ -87,7 +112,10 @@ const useStyles = createThemedStyles(({ colors, raisedSurface }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surfaceMuted,
   },
+  trackOnArtwork: { backgroundColor: colors.artworkSurface },
+  icon: { justifyContent: 'center', paddingLeft: 12, paddingRight: 6 },
   segment: {
+    minWidth: MIN_TOUCH_SIZE,
     flexGrow: 1,
     minHeight: SEGMENT_HEIGHT,
     flexDirection: 'row',
@@ -98,5 +126,6 @@ const useStyles = createThemedStyles(({ colors, raisedSurface }) => ({
     borderRadius: RADII.pill,
   },
   selected: { ...raisedSurface, backgroundColor: colors.surfaceSelected },
+  selectedOnArtwork: { backgroundColor: colors.artworkAccent },
   label: { flexShrink: 1 },
 }));

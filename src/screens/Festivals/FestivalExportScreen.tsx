@@ -22,7 +22,7 @@ import { useTextContext } from '../../../libs/core/festivals/useTextContext';
 import { getCityLabel } from '../../../libs/core/format/cityNames';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
 import { CARD_GAP } from '../../../libs/styles';
-import { SectionedList } from './SectionedList';
+import { CardList } from '../../../libs/components/List/CardList';
 import { useFestivalYear } from './useFestivalYear';
 
 const FESTIVAL_IDS = FESTIVALS.map(({ id }) => id);
@@ -112,7 +112,7 @@ export function FestivalExportScreen(): ReactElement {
         />
       }
     >
-      <SectionedList
+      <CardList
         items={listedIds}
         hasSubtleTitles
         getKey={festivalId => festivalId}

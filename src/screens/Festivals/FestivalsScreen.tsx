@@ -17,7 +17,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { DeityFilter } from './DeityFilter';
 import { FestivalListHeader } from './FestivalListHeader';
 import { DatedFestivalRow } from './FestivalRow';
-import { SectionedList } from './SectionedList';
+import { CardList } from '../../../libs/components/List/CardList';
 import { useFestivalYear } from './useFestivalYear';
 
 export function FestivalsScreen(): ReactElement {
@@ -90,7 +90,7 @@ export function FestivalsScreen(): ReactElement {
         )}
         <DeityFilter deityId={deityId} onChange={setDeityId} />
       </View>
-      <SectionedList
+      <CardList
         // A new key returns the list to its top. It also keeps a late layout event from reaching
         // a shortened list, for which FlashList throws.
         key={`${deityId}:${deferredQuery}`}

@@ -10,7 +10,7 @@ import { useLanguage } from '../../../libs/core/hooks/useLanguage';
 import { getLocalizedField } from '../../../libs/localization';
 import { useAppNavigation } from '../../navigation/routes';
 import type { GitaStackParams } from '../../navigation/stacks/GitaStack';
-import { CardList } from './CardList';
+import { CardList } from '../../../libs/components/List/CardList';
 import { SearchButton } from './HeaderButtons';
 
 export function TopicsScreen(): ReactElement {

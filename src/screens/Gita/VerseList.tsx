@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/routes';
-import { CardList, type CardListProps } from './CardList';
+import {
+  CardList,
+  type CardListProps,
+} from '../../../libs/components/List/CardList';
 import { VerseRow } from './VerseRow';
 
 interface VerseListProps extends Pick<

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../libs/core/hooks/useClock';
 import type { ReminderFormValues } from '../../../libs/core/reminders/reminderForm';
 import { LAST_SUPPORTED_DATE } from '../../../libs/panchang';
-import { DateTimeField } from './DateTimeField';
+import { DateTimeField } from '../../../libs/components/Form/DateTimeField';
 
 export function CustomTimeFields({
   control,

@@ -31,7 +31,7 @@ export function IndexField({
       <PickerField
         label={label}
         value={value === null ? null : getName(value)}
-        placeholder={t('reminders.form.choose')}
+        placeholder={t('common.choose')}
         icon="chevron-down"
         error={error}
         onPress={() => {

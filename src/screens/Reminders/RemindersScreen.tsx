@@ -15,7 +15,7 @@ import {
 } from '../../../libs/core/reminders/sortReminders';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectReminders } from '../../../libs/redux/reducers/remindersSlice';
-import { SectionedList } from '../Festivals/SectionedList';
+import { CardList } from '../../../libs/components/List/CardList';
 import { AddReminderMenu } from './AddReminderMenu';
 import { DeliveryBanner } from './DeliveryBanner';
 import { ReminderRow } from './ReminderRow';
@@ -59,7 +59,7 @@ export function RemindersScreen(): ReactElement {
           }}
         />
       ) : (
-        <SectionedList
+        <CardList
           items={sortedReminders}
           hasSubtleTitles
           getKey={({ id }) => id}

@@ -14,7 +14,7 @@ import {
   FIRST_SUPPORTED_DATE,
   type LunarDate,
 } from '../../../libs/panchang';
-import { DateTimeField } from './DateTimeField';
+import { DateTimeField } from '../../../libs/components/Form/DateTimeField';
 
 interface OriginalMoment {
   date: string | null;
@@ -72,7 +72,7 @@ export function TithiFinder({ error, onFind }: TithiFinderProps): ReactElement {
       <PickerField
         label={t('reminders.form.place')}
         value={getCityLabel(moment.city, language)}
-        placeholder={t('reminders.form.choose')}
+        placeholder={t('common.choose')}
         icon="map-marker-outline"
         onPress={() => setIsSearchOpen(true)}
       />

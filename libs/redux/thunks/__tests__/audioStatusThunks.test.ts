@@ -199,6 +199,8 @@ describe('listening time', () => {
 
     await advanceAudio(5);
 
-    expect(listRecords()).toEqual([{ date: '2027-01-11', seconds: 5 }]);
+    expect(listRecords()).toEqual([
+      { date: '2027-01-11', trackId: 'om-chanting', seconds: 5 },
+    ]);
   });
 });

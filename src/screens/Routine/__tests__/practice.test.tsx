@@ -9,6 +9,7 @@ import {
   listEpochDays,
 } from '../../../../dev/testing/routineState';
 import { citySelected } from '../../../../libs/redux/reducers/profileSlice';
+import { BackgroundSync } from '../../../navigation/BackgroundSync';
 import { PracticeCard } from '../PracticeCard';
 import { StreakButton } from '../StreakButton';
 import { useAddTrackToRoutine } from '../useAddTrackToRoutine';
@@ -51,15 +52,21 @@ test('an item’s play button starts its linked track', async () => {
 });
 
 test('selecting a city across the date line keeps the streak', async () => {
-  const { store } = await renderWithProviders(<StreakButton />, {
-    services: createTestServices({ time: '2027-01-12T20:00:00Z' }),
-    profile: createProfile('Los Angeles'),
-    slices: {
-      routine: createRoutineState([], {
-        countedDays: listEpochDays('2027-01-11', 5),
-      }),
+  const { store } = await renderWithProviders(
+    <>
+      <StreakButton />
+      <BackgroundSync />
+    </>,
+    {
+      services: createTestServices({ time: '2027-01-12T20:00:00Z' }),
+      profile: createProfile('Los Angeles'),
+      slices: {
+        routine: createRoutineState([], {
+          countedDays: listEpochDays('2027-01-11', 5),
+        }),
+      },
     },
-  });
+  );
 
   act(() => {
     store.dispatch(citySelected(createProfile('Sydney').city));

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { DateTimePrompt } from '../../../libs/components/Form/DateTimePrompt';
-import { PickerField } from '../../../libs/components/Form/PickerField';
-import { useToday } from '../../../libs/core/hooks/useClock';
-import { useFormatters } from '../../../libs/core/hooks/useFormatters';
+import { DateTimePrompt } from './DateTimePrompt';
+import { PickerField } from './PickerField';
+import { useToday } from '../../core/hooks/useClock';
+import { useFormatters } from '../../core/hooks/useFormatters';
 
 const INITIAL_TIME = '09:00';
 
@@ -42,7 +42,7 @@ export function DateTimeField({
       <PickerField
         label={label}
         value={value && formatValue(value)}
-        placeholder={placeholder ?? t('reminders.form.choose')}
+        placeholder={placeholder ?? t('common.choose')}
         icon={isDate ? 'calendar-outline' : 'clock-outline'}
         error={error}
         onPress={() => {
