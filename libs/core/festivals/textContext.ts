@@ -41,7 +41,8 @@ export function createTextContext(
 ): TextContext {
   const { t } = getI18n(language);
   const formatters = createFormatters(t, city.timeZone, uses24HourClock);
-  const { formatDate, formatTimeRange, formatTimeWithDay } = formatters;
+  const { formatDate, formatTime, formatTimeRange, formatTimeWithDay } =
+    formatters;
 
   /** Rounds to the minute, as the formatters do. */
   function getDisplayedTime(instant: Instant): LocalTime {
@@ -49,12 +50,11 @@ export function createTextContext(
   }
 
   function formatTimes({ start, end }: Timing, date: string): string {
-    if (end === null) return formatTimeWithDay(start, date);
     const startDate = getDisplayedTime(start).date;
-    if (startDate !== getDisplayedTime(end).date) {
+    if (end !== null && startDate !== getDisplayedTime(end).date) {
       return `${formatTimeWithDay(start, date)} – ${formatTimeWithDay(end, date)}`;
     }
-    const time = formatTimeRange(start, end);
+    const time = end === null ? formatTime(start) : formatTimeRange(start, end);
     return startDate === date
       ? time
       : t('common.timeWithDay', {
