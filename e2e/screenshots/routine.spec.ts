@@ -1,4 +1,7 @@
-import { listEpochDays } from '../../dev/testing/routineState';
+import {
+  createRoutineState,
+  listEpochDays,
+} from '../../dev/testing/routineState';
 import type { RoutineState } from '../../libs/redux/reducers/routineSlice';
 import { press } from '../support/app';
 import { captureVariants } from '../support/screenshots';
@@ -7,7 +10,7 @@ const TIME = '2026-10-22T12:40:00Z';
 const TODAY = '2026-10-22';
 
 function createRoutine([diya, verse, chalisa]: string[]): RoutineState {
-  return {
+  return createRoutineState([], {
     items: [
       { id: 'diya', title: diya, trackId: null },
       { id: 'verse', title: verse, trackId: null },
@@ -25,8 +28,7 @@ function createRoutine([diya, verse, chalisa]: string[]): RoutineState {
       ...listEpochDays('2026-10-09', 4),
       ...listEpochDays(TODAY, 12),
     ],
-    skippedDays: [],
-  };
+  });
 }
 
 captureVariants('routine', async ({ page, t, open, capture, scroll }) => {

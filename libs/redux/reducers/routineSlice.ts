@@ -21,9 +21,12 @@ import {
   getEpochDay,
   MAX_ZONE_DIFFERENCE_DAYS,
   type StreakHistory,
-  type TimeZoneChange,
-  updateSkippedDays,
 } from '../../core/routine/streak';
+import {
+  applyTimeZoneChange,
+  type TimeZoneChange,
+  timeZoneHistorySchema,
+} from '../../core/routine/timeZoneHistory';
 import { listeningRecorded } from '../listeningRecorded';
 import type { SlicePersistence } from '../persistence/persistSlice';
 
@@ -37,7 +40,7 @@ const stateSchema = z.object({
   /** The logs that were changed last. Of an older day, only its entry in `countedDays` remains. */
   recentDayLogs: z.array(dayLogSchema),
   countedDays: z.array(z.int()),
-  skippedDays: z.array(z.int()),
+  timeZoneHistory: timeZoneHistorySchema,
 });
 
 export type RoutineState = z.infer<typeof stateSchema>;
@@ -46,7 +49,7 @@ const initialState: RoutineState = {
   items: [],
   recentDayLogs: [],
   countedDays: [],
-  skippedDays: [],
+  timeZoneHistory: { skippedDays: [], recentDepartures: [] },
 };
 
 function findDayLog(state: RoutineState, date: string): DayLog | undefined {
@@ -83,7 +86,7 @@ function updateDayLog(
 const getStreakHistory = createSelector(
   [
     (state: RoutineState) => state.countedDays,
-    (state: RoutineState) => state.skippedDays,
+    (state: RoutineState) => state.timeZoneHistory.skippedDays,
   ],
   (countedDays, skippedDays): StreakHistory => ({
     countedDays: new Set(countedDays),
@@ -123,7 +126,10 @@ export const routineSlice = createSlice({
       });
     },
     timeZoneChanged(state, { payload }: PayloadAction<TimeZoneChange>) {
-      state.skippedDays = updateSkippedDays(state.skippedDays, payload);
+      state.timeZoneHistory = applyTimeZoneChange(
+        state.timeZoneHistory,
+        payload,
+      );
     },
   },
   extraReducers(builder) {
