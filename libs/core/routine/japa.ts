@@ -10,6 +10,10 @@ export const japaProgressSchema = z.object({
   roundCount: z.int().min(0),
   /** Beads counted in the unfinished round. */
   beadCount: z.int().min(0),
+  /** The routine item that was completed by the end of round number `roundCount`. */
+  completedItem: z
+    .object({ itemId: z.string(), roundCount: z.int() })
+    .optional(),
 });
 
 export type JapaProgress = z.infer<typeof japaProgressSchema>;
@@ -24,9 +28,9 @@ export function getProgressOnDate(
     : { date, roundCount: 0, beadCount: progress?.beadCount ?? 0 };
 }
 
-/** A negative `addedCount` removes beads, down to 0. */
+/** A negative `addedCount` removes beads, down to 0. Reopening the round of `completedItem` removes that field. */
 export function addBeads(
-  { date, roundCount, beadCount }: JapaProgress,
+  { date, roundCount, beadCount, completedItem }: JapaProgress,
   target: JapaTarget,
   addedCount: number,
 ): JapaProgress {
@@ -35,6 +39,10 @@ export function addBeads(
     date,
     roundCount: Math.floor(totalCount / target),
     beadCount: totalCount % target,
+    completedItem:
+      completedItem && totalCount >= completedItem.roundCount * target
+        ? completedItem
+        : undefined,
   };
 }
 

@@ -50,6 +50,10 @@ export const japaSlice = createSlice({
     beadUndone(state, { payload: date }: PayloadAction<string>) {
       changeCount(state, date, -1);
     },
+    itemCompletedByRound(state, { payload: itemId }: PayloadAction<string>) {
+      const progress = state.progressByTarget[state.target];
+      progress.completedItem = { itemId, roundCount: progress.roundCount };
+    },
     japaReset(state) {
       delete state.progressByTarget[state.target];
     },
@@ -76,6 +80,7 @@ export const japaPersistence: SlicePersistence = {
 export const {
   beadCounted,
   beadUndone,
+  itemCompletedByRound,
   japaReset,
   japaTargetSelected,
   japaItemSelected,

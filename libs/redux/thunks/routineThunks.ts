@@ -1,6 +1,11 @@
 import { isRoundComplete } from '../../core/routine/japa';
 import type { RoutineItemForm } from '../../core/routine/routineItemForm';
-import { beadCounted, getJapaProgress } from '../reducers/japaSlice';
+import {
+  beadCounted,
+  beadUndone,
+  getJapaProgress,
+  itemCompletedByRound,
+} from '../reducers/japaSlice';
 import {
   reminderSaved,
   routineReminderDeleted,
@@ -66,9 +71,30 @@ export function countBead(date: string): AppThunk {
     services.haptics.trigger(
       hasRoundEnded ? 'notificationSuccess' : 'impactLight',
     );
-    if (hasRoundEnded && japa.routineItemId !== null) {
-      const itemId = japa.routineItemId;
+    const itemId = japa.routineItemId;
+    if (
+      hasRoundEnded &&
+      itemId !== null &&
+      !selectCompletedItemIds(getState(), date).includes(itemId)
+    ) {
       dispatch(itemCompletionChanged({ date, itemId, isCompleted: true }));
+      dispatch(itemCompletedByRound(itemId));
+    }
+  };
+}
+
+/** Removes one bead. Reopening a round also reverts the completion of the item that it completed. */
+export function undoBead(date: string): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const { completedItem } = getJapaProgress(getState().japa, date);
+    dispatch(beadUndone(date));
+    services.haptics.trigger('selection');
+    if (
+      completedItem &&
+      !getJapaProgress(getState().japa, date).completedItem
+    ) {
+      const { itemId } = completedItem;
+      dispatch(itemCompletionChanged({ date, itemId, isCompleted: false }));
     }
   };
 }

@@ -4,19 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../libs/components/Button/IconButton';
 import { ConfirmSheet } from '../../../libs/components/Sheet/ConfirmSheet';
-import { useServices } from '../../../libs/core/providers/ServicesProvider';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import {
-  beadUndone,
   getJapaProgress,
   japaReset,
 } from '../../../libs/redux/reducers/japaSlice';
+import { undoBead } from '../../../libs/redux/thunks/routineThunks';
 import { MIN_TOUCH_SIZE } from '../../../libs/styles';
 import { TargetSelector } from './TargetSelector';
 
 export function JapaControls({ today }: { today: string }): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const dispatch = useAppDispatch();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const isCountZero = useAppSelector(state => {
@@ -34,10 +32,7 @@ export function JapaControls({ today }: { today: string }): ReactElement {
         {...buttonProps}
         icon="undo-variant"
         label={t('common.undo')}
-        onPress={() => {
-          haptics.trigger('selection');
-          dispatch(beadUndone(today));
-        }}
+        onPress={() => dispatch(undoBead(today))}
       />
       <TargetSelector />
       <IconButton
