@@ -9,6 +9,7 @@ import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectStreak } from '../../../libs/redux/reducers/routineSlice';
 import { useAppNavigation } from '../../navigation/routes';
 import type { TodayStackParams } from '../../navigation/stacks/TodayStack';
+import { useListeningHaptic } from './useListeningHaptic';
 
 /** The streak in Today's header, which stays mounted under every other screen. */
 export function StreakButton(): ReactElement {
@@ -16,6 +17,7 @@ export function StreakButton(): ReactElement {
   const navigation = useAppNavigation<TodayStackParams>();
   const today = useToday();
   const streak = useAppSelector(state => selectStreak(state, today));
+  useListeningHaptic(today);
   return (
     <PillButton
       label={t('routine.streak.label', { count: streak })}

@@ -8,7 +8,9 @@ import {
   createRoutineState,
   listEpochDays,
 } from '../../../../dev/testing/routineState';
+import { listeningRecorded } from '../../../../libs/redux/listeningRecorded';
 import { citySelected } from '../../../../libs/redux/reducers/profileSlice';
+import { toggleRoutineItem } from '../../../../libs/redux/thunks/routineThunks';
 import { BackgroundSync } from '../../../navigation/BackgroundSync';
 import { PracticeCard } from '../PracticeCard';
 import { StreakButton } from '../StreakButton';
@@ -75,6 +77,28 @@ test('selecting a city across the date line keeps the streak', async () => {
   expect(
     screen.getByRole('button', { name: 'Streak: 5 days' }),
   ).toBeOnTheScreen();
+});
+
+describe('the success haptic', () => {
+  const date = '2027-01-11';
+  const listening = listeningRecorded({ date, trackId: TRACK.id, seconds: 60 });
+
+  test('is triggered when listening first counts the day', async () => {
+    const { services, store } = await renderWithProviders(<StreakButton />);
+
+    await act(async () => store.dispatch(listening));
+
+    expect(services.haptics.triggeredTypes).toEqual(['notificationSuccess']);
+  });
+
+  test('is not repeated by listening after a tick', async () => {
+    const { services, store } = await renderWithProviders(<StreakButton />);
+
+    await act(async () => store.dispatch(toggleRoutineItem('Diya', date)));
+    await act(async () => store.dispatch(listening));
+
+    expect(services.haptics.triggeredTypes).toEqual(['notificationSuccess']);
+  });
 });
 
 test('a track is added to the routine only once', async () => {
