@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useCalendarNames } from '../../core/hooks/useCalendarNames';
 import { useServices } from '../../core/providers/ServicesProvider';
@@ -7,8 +6,8 @@ import { createThemedStyles, RADII } from '../../styles';
 import { AppText } from '../AppText/AppText';
 import { Card } from '../Card/Card';
 import { Grid } from '../Grid/Grid';
-import { Icon } from '../Icon/Icon';
-import { getZodiacIcon, ZODIAC_SIGNS } from '../Icon/zodiacIcons';
+import { ZODIAC_SIGNS } from '../Icon/zodiacIcons';
+import { SignDisc } from './SignDisc';
 
 interface RashiGridProps {
   selectedSign: number | null;
@@ -37,12 +36,7 @@ export function RashiGrid({
               onSelect(sign);
             }}
           >
-            <View style={[styles.disc, isSelected && styles.selectedDisc]}>
-              <Icon
-                name={getZodiacIcon(sign)}
-                color={isSelected ? 'onAccentFill' : 'accent'}
-              />
-            </View>
+            <SignDisc sign={sign} isSelected={isSelected} style={styles.disc} />
             <AppText variant="listTitle" align="center">
               {getSignName(sign)}
             </AppText>
@@ -59,7 +53,6 @@ export function RashiGrid({
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-
     alignItems: 'center',
     paddingHorizontal: 4,
     paddingVertical: 11,
@@ -71,11 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   disc: {
     width: 44,
     height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
     marginBottom: 6,
-    borderRadius: RADII.pill,
     backgroundColor: colors.accentContainer,
   },
-  selectedDisc: { backgroundColor: colors.accentFill },
 }));

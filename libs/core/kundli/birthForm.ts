@@ -28,8 +28,7 @@ const fieldsSchema = z.object({
   birthDate: z.iso.date().nullable(),
   birthTime: z.iso.time({ precision: -1 }).nullable(),
   isTimeUnknown: z.boolean(),
-  // The resolver derives the form's value type from the input type, which citySchema leaves unknown.
-  city: (citySchema as z.ZodType<City, City>).nullable(),
+  city: citySchema.nullable(),
 });
 
 export type BirthFormValues = z.infer<typeof fieldsSchema>;

@@ -9,6 +9,7 @@ import { AppText } from '../../../libs/components/AppText/AppText';
 import { Button } from '../../../libs/components/Button/Button';
 import { Note } from '../../../libs/components/Feedback/Note';
 import { useShowToast } from '../../../libs/components/Feedback/ToastHost';
+import { DiscardGuard } from '../../../libs/components/Form/DiscardGuard';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
 import { computeChart } from '../../../libs/core/kundli/birthDetails';
@@ -26,7 +27,6 @@ import {
 } from '../../../libs/redux/reducers/kundliSlice';
 import type { RootParams } from '../../navigation/routes';
 import { BirthTimeNote } from '../Kundli/BirthTimeNote';
-import { DiscardGuard } from '../../../libs/components/Form/DiscardGuard';
 import { BirthFields } from './BirthFields';
 
 export function BirthDetailsScreen({
@@ -64,7 +64,7 @@ export function BirthDetailsScreen({
     [birthDate, birthTime, isTimeUnknown, city],
   );
 
-  // Leaving waits for the render in which DiscardGuard lets go.
+  // DiscardGuard blocks `popTo` until it has rendered without changes.
   useEffect(() => {
     if (isSaved) {
       navigation.popTo('Tabs', {

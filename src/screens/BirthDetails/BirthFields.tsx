@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { CitySearchSheet } from '../../../libs/components/CitySearch/CitySearchSheet';
-import { DateTimePrompt } from '../../../libs/components/Form/DateTimePrompt';
+import { DateTimeField } from '../../../libs/components/Form/DateTimeField';
 import { PickerField } from '../../../libs/components/Form/PickerField';
 import { TextField } from '../../../libs/components/Form/TextField';
 import { Toggle } from '../../../libs/components/Form/Toggle';
@@ -13,7 +13,6 @@ import {
   getCityName,
   getCityRegion,
 } from '../../../libs/core/format/cityNames';
-import { useFormatters } from '../../../libs/core/hooks/useFormatters';
 import { useLanguage } from '../../../libs/core/hooks/useLanguage';
 import {
   type BirthFormError,
@@ -25,9 +24,6 @@ import {
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
 import { FIRST_SUPPORTED_DATE } from '../../../libs/panchang';
 
-const INITIAL_PICKER_DATE = '1990-01-01';
-const INITIAL_PICKER_TIME = '12:00';
-
 interface BirthFieldsProps {
   control: Control<BirthFormValues, unknown, BirthFormResult>;
 }
@@ -36,10 +32,7 @@ export function BirthFields({ control }: BirthFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const language = useLanguage();
-  const { formatDate, formatClockTime } = useFormatters();
-  const [openPrompt, setOpenPrompt] = useState<'date' | 'time' | 'city' | null>(
-    null,
-  );
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   // A change to one of these fields can settle or cause an error in another.
   const rules = { deps: ['birthDate' as const, 'birthTime' as const] };
   const label = useController({ control, name: 'label' });
@@ -51,12 +44,6 @@ export function BirthFields({ control }: BirthFieldsProps): ReactElement {
     rules,
   }).field;
   const city = useController({ control, name: 'city', rules });
-  const closePrompt = (): void => setOpenPrompt(null);
-
-  function showPrompt(prompt: typeof openPrompt): void {
-    Keyboard.dismiss();
-    setOpenPrompt(prompt);
-  }
 
   function formatError(error: FieldError | undefined): string | undefined {
     return (
@@ -79,22 +66,24 @@ export function BirthFields({ control }: BirthFieldsProps): ReactElement {
         error={formatError(label.fieldState.error)}
         onChangeText={label.field.onChange}
       />
-      <PickerField
+      <DateTimeField
+        mode="date"
         label={t('kundli.form.date')}
         placeholder={t('kundli.form.datePlaceholder')}
-        icon="calendar-outline"
-        value={date.field.value && formatDate(date.field.value, 'dayMonthYear')}
+        value={date.field.value}
+        minimumDate={FIRST_SUPPORTED_DATE}
+        maximumDate={getLastBirthDate(city.field.value, clock.getTime())}
         error={formatError(date.fieldState.error)}
-        onPress={() => showPrompt('date')}
+        onChange={date.field.onChange}
       />
       {!isTimeUnknown.value && (
-        <PickerField
+        <DateTimeField
+          mode="time"
           label={t('kundli.form.time')}
           placeholder={t('kundli.form.timePlaceholder')}
-          icon="clock-outline"
-          value={time.field.value && formatClockTime(time.field.value)}
+          value={time.field.value}
           error={formatError(time.fieldState.error)}
-          onPress={() => showPrompt('time')}
+          onChange={time.field.onChange}
         />
       )}
       <View style={styles.toggleRow}>
@@ -119,34 +108,17 @@ export function BirthFields({ control }: BirthFieldsProps): ReactElement {
           `${getCityName(city.field.value, language)}, ${getCityRegion(city.field.value, language)}`
         }
         error={formatError(city.fieldState.error)}
-        onPress={() => showPrompt('city')}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsSearchOpen(true);
+        }}
       />
-      {openPrompt === 'date' && (
-        <DateTimePrompt
-          mode="date"
-          title={t('kundli.form.date')}
-          initialValue={date.field.value ?? INITIAL_PICKER_DATE}
-          minimumDate={FIRST_SUPPORTED_DATE}
-          maximumDate={getLastBirthDate(city.field.value, clock.getTime())}
-          onConfirm={date.field.onChange}
-          onClose={closePrompt}
-        />
-      )}
-      {openPrompt === 'time' && (
-        <DateTimePrompt
-          mode="time"
-          title={t('kundli.form.time')}
-          initialValue={time.field.value ?? INITIAL_PICKER_TIME}
-          onConfirm={time.field.onChange}
-          onClose={closePrompt}
-        />
-      )}
-      {openPrompt === 'city' && (
+      {isSearchOpen && (
         <CitySearchSheet
           title={t('kundli.form.city')}
           hint={t('kundli.form.cityHint')}
           onSelect={city.field.onChange}
-          onClose={closePrompt}
+          onClose={() => setIsSearchOpen(false)}
         />
       )}
     </>

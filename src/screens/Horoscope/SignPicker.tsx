@@ -3,16 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
-import { Icon } from '../../../libs/components/Icon/Icon';
-import {
-  getZodiacIcon,
-  ZODIAC_SIGNS,
-} from '../../../libs/components/Icon/zodiacIcons';
+import { ZODIAC_SIGNS } from '../../../libs/components/Icon/zodiacIcons';
+import { SignDisc } from '../../../libs/components/RashiGrid/SignDisc';
 import { HorizontalScroller } from '../../../libs/components/Screen/HorizontalScroller';
 import { Touchable } from '../../../libs/components/Touchable/Touchable';
 import { useCalendarNames } from '../../../libs/core/hooks/useCalendarNames';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
-import { createThemedStyles, RADII } from '../../../libs/styles';
+import { createThemedStyles } from '../../../libs/styles';
 
 interface SignPickerProps {
   firstSign: number;
@@ -55,13 +52,11 @@ export function SignPicker({
                 onSelect(sign);
               }}
             >
-              <View style={[styles.disc, isSelected && styles.selectedDisc]}>
-                <Icon
-                  name={getZodiacIcon(sign)}
-                  size={24}
-                  color={isSelected ? 'onAccentFill' : 'accent'}
-                />
-              </View>
+              <SignDisc
+                sign={sign}
+                isSelected={isSelected}
+                style={styles.disc}
+              />
               <AppText
                 variant="caption"
                 color={isSelected ? 'accent' : 'textSecondary'}
@@ -76,16 +71,8 @@ export function SignPicker({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, raisedSurface }) => ({
+const useStyles = createThemedStyles(({ raisedSurface }) => ({
   row: { flexDirection: 'row', gap: 10 },
   sign: { minWidth: 56, alignItems: 'center', gap: 4 },
-  disc: {
-    ...raisedSurface,
-    width: 52,
-    height: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
-  selectedDisc: { backgroundColor: colors.accentFill },
+  disc: { ...raisedSurface, width: 52, height: 52 },
 }));

@@ -1,13 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../libs/components/Button/IconButton';
-import { DateTimePrompt } from '../../../libs/components/Form/DateTimePrompt';
-import { PickerField } from '../../../libs/components/Form/PickerField';
-import { useFormatters } from '../../../libs/core/hooks/useFormatters';
-
-const DEFAULT_TIME = '07:00';
+import { DateTimeField } from '../../../libs/components/Form/DateTimeField';
 
 interface ReminderFieldProps {
   /** `HH:mm`, or null for no reminder. */
@@ -20,20 +16,15 @@ export function ReminderField({
   onChange,
 }: ReminderFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { formatClockTime } = useFormatters();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <View style={styles.row}>
       <View style={styles.field}>
-        <PickerField
+        <DateTimeField
+          mode="time"
           label={t('routine.form.reminder')}
-          value={time && formatClockTime(time)}
           placeholder={t('routine.form.noReminder')}
-          icon="bell-outline"
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsPickerOpen(true);
-          }}
+          value={time}
+          onChange={onChange}
         />
       </View>
       {time !== null && (
@@ -43,15 +34,6 @@ export function ReminderField({
           variant="tonal"
           size={52}
           onPress={() => onChange(null)}
-        />
-      )}
-      {isPickerOpen && (
-        <DateTimePrompt
-          title={t('routine.form.reminder')}
-          mode="time"
-          initialValue={time ?? DEFAULT_TIME}
-          onConfirm={onChange}
-          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </View>

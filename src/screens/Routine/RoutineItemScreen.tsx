@@ -5,6 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../libs/components/Button/Button';
+import { DiscardGuard } from '../../../libs/components/Form/DiscardGuard';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
@@ -17,7 +18,6 @@ import { selectRoutineReminder } from '../../../libs/redux/reducers/remindersSli
 import { selectRoutineItems } from '../../../libs/redux/reducers/routineSlice';
 import { saveRoutineItem } from '../../../libs/redux/thunks/routineThunks';
 import type { TodayStackParams } from '../../navigation/stacks/TodayStack';
-import { DiscardGuard } from '../../../libs/components/Form/DiscardGuard';
 import { useRequestNotificationPermission } from '../Reminders/useRequestNotificationPermission';
 import { DeleteItemButton } from './DeleteItemButton';
 import { PositionField } from './PositionField';
