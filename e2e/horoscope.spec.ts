@@ -8,7 +8,6 @@ test('acceptance check 9: birth details without a time give the Moon sign and na
   await openApp(page);
   await press(page, 'Horoscope');
   await press(page, /My Kundli/);
-  await press(page, 'Add birth details');
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Asha');
   await press(page, /^Birth date,/);

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { type BirthDetails, computeChart } from '../core/kundli/birthDetails';
 import { listMoonSigns, listNakshatras } from '../core/kundli/moonCandidates';
 import type { Language } from '../core/services';
@@ -39,12 +41,18 @@ function createRequest({
 
 export const kundliApi = udayaApi.injectEndpoints({
   endpoints: build => ({
-    getKundliInsights: build.query<ApiSchemas['KundliResult'], InsightsQuery>({
+    getKundliInsights: build.query<
+      Pick<ApiSchemas['KundliResult'], 'insights'>,
+      InsightsQuery
+    >({
       query: query => ({
         url: '/kundli',
         method: 'POST',
         data: createRequest(query),
       }),
+      // The slice stores `insights`, and a malformed value would make the saved people unreadable.
+      responseSchema: z.object({ insights: z.string().min(1) }),
+      catchSchemaFailure: () => ({ code: 'unavailable' }),
       // A request counts against the daily limit, so it finishes even if its screen has closed.
       keepUnusedDataFor: REQUEST_TIMEOUT_MS / 1000,
     }),

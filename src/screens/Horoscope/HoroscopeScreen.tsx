@@ -17,6 +17,8 @@ import { useFormatters } from '../../../libs/core/hooks/useFormatters';
 import { useProfile } from '../../../libs/core/hooks/useProfile';
 import { useShareText } from '../../../libs/core/hooks/useShareText';
 import { formatShareText } from '../../../libs/core/horoscope/reading';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import { selectPeople } from '../../../libs/redux/reducers/kundliSlice';
 import { useAppNavigation } from '../../navigation/routes';
 import type { TodayStackParams } from '../../navigation/stacks/TodayStack';
 import { ReadingCard, ReadingSkeleton } from './ReadingCard';
@@ -32,6 +34,7 @@ export function HoroscopeScreen(): ReactElement {
   const { getSignName } = useCalendarNames();
   const shareText = useShareText();
   const { zodiacSign } = useProfile();
+  const hasKundli = useAppSelector(selectPeople).length > 0;
   const today = useToday();
   const [chosenSign, setChosenSign] = useState<number | null>(null);
   const firstSign = zodiacSign ?? FIRST_SIGN;
@@ -104,7 +107,9 @@ export function HoroscopeScreen(): ReactElement {
           subtitle={t(
             zodiacSign ? 'horoscope.myKundliHint' : 'horoscope.findRashiHint',
           )}
-          onPress={() => navigation.navigate('KundliList')}
+          onPress={() =>
+            navigation.navigate(hasKundli ? 'KundliList' : 'BirthDetails')
+          }
         />
       </ListCard>
       {reading && (

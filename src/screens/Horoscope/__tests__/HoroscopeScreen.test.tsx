@@ -99,6 +99,15 @@ test('offline, the last reading is shown with its date until the connection retu
   expect(await screen.findByText(READING.text)).toBeTruthy();
 });
 
+test('offline without a stored reading, the error says so', async () => {
+  const services = createTestServices();
+  services.connectivity.setOnline(false);
+
+  await openHoroscope(services);
+
+  expect(await screen.findByText(/You’re offline/)).toBeTruthy();
+});
+
 test.each([
   ['a failed request', null],
   ['a malformed response', { text: 1 }],
@@ -129,4 +138,15 @@ test('a fallback reading waits on the WebSocket for its replacement', async () =
   await openHoroscope();
 
   await waitFor(() => expect(createSession).toHaveBeenCalled());
+});
+
+test('My Kundli opens the form while no person is saved', async () => {
+  mockServer();
+  await openHoroscope(createTestServices(), READING);
+
+  fireEvent.press(await screen.findByRole('button', { name: /My Kundli/ }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Save and see Kundli' }),
+  ).toBeTruthy();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 
 import {
@@ -57,6 +57,18 @@ test('when the insights fail, the chart stays and Retry loads them', async () =>
   await pressButton('Retry');
 
   expect(await screen.findByText('You bring warmth.')).toBeTruthy();
+});
+
+test('a response without insights offers Retry again', async () => {
+  await openKundli();
+  const request = jest
+    .spyOn(axios, 'request')
+    .mockResolvedValue({ data: '<html></html>' });
+
+  await pressButton('Retry');
+  await waitFor(() => expect(request).toHaveBeenCalled());
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeTruthy();
 });
 
 test('without a time, a changed Moon sign shows both values, and no dasha or rashi is offered', async () => {
