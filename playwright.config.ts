@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { readDevelopmentSettings } from './scripts/dev/developmentSettings';
-import { findChromium } from './scripts/dev/findChromium';
+import { CHROMIUM_ARGUMENTS, findChromium } from './scripts/dev/findChromium';
 
 const { previewUrl } = readDevelopmentSettings(process.env);
 const isCi = Boolean(process.env.CI);
@@ -19,14 +19,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: [
-        '--disable-gpu',
-        '--disable-quic',
-        '--no-first-run',
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-      ],
+      args: CHROMIUM_ARGUMENTS,
     },
   },
   projects: [

@@ -17,3 +17,13 @@ export function findChromium(): string {
   }
   return executablePath;
 }
+
+/** These keep Chromium from making network requests of its own. */
+export const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+];

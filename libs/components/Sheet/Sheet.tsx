@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -32,15 +32,21 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS presents nothing else, such as a second sheet or the share sheet, while a modal animates out.
+      animationType="none"
       onRequestClose={onClose}
     >
-      <Pressable
-        role="button"
-        aria-label={t('common.close')}
-        onPress={onClose}
+      <Animated.View
+        entering={FadeIn.duration(DURATIONS_MS.sheet)}
         style={styles.backdrop}
-      />
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { paddingTop: top + 32 }]}

@@ -32,9 +32,17 @@ export const Moon = memo(function Moon({
 }: MoonProps): ReactElement {
   const { colors } = useTheme();
   const clipId = useId();
+  const hasCraters = size >= MIN_SIZE_WITH_CRATERS;
   const litPath = getLitPath(elongation);
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100">
+      {hasCraters && (
+        <Defs>
+          <ClipPath id={clipId}>
+            <Path d={litPath} />
+          </ClipPath>
+        </Defs>
+      )}
       <G transform={isSouthernHemisphere ? 'rotate(180 50 50)' : undefined}>
         <Circle
           cx={50}
@@ -46,17 +54,12 @@ export const Moon = memo(function Moon({
           d={litPath}
           fill={isOnSurface ? MOON_COLORS.litOnSurface : MOON_COLORS.lit}
         />
-        {size >= MIN_SIZE_WITH_CRATERS && (
+        {hasCraters && (
           <G
             clipPath={`url(#${clipId})`}
             fill={MOON_COLORS.crater}
             opacity={0.7}
           >
-            <Defs>
-              <ClipPath id={clipId}>
-                <Path d={litPath} />
-              </ClipPath>
-            </Defs>
             <Circle cx={54} cy={27} r={15} />
             <Circle cx={71} cy={43} r={11} />
             <Circle cx={30} cy={60} r={13} />

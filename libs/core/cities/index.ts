@@ -1,3 +1,4 @@
 export type { City } from './city';
 export { findNearestCity } from './findNearestCity';
 export { searchCities } from './searchCities';
+export { locateCity } from './locateCity';

@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 
+import { getI18n } from '../../localization';
 import { getPaksha, type LunarMonth } from '../../panchang';
 import type { Tradition } from '../../redux/reducers/profileSlice';
+import type { Language } from '../services';
 
 const PURNIMA_INDEX = 15;
 const AMAVASYA_INDEX = 30;
@@ -54,4 +56,12 @@ export function createCalendarNames(t: TFunction): CalendarNames {
     getSignName: index => names.signs[index - 1],
     getWesternSignName: index => names.westernSigns[index - 1],
   };
+}
+
+const namesByLanguage: Partial<Record<Language, CalendarNames>> = {};
+
+export function getCalendarNames(language: Language): CalendarNames {
+  return (namesByLanguage[language] ??= createCalendarNames(
+    getI18n(language).t,
+  ));
 }

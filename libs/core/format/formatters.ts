@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { getI18n } from '../../localization';
 import type common from '../../localization/en/common.json';
 import {
   getLocalTime,
@@ -8,6 +9,7 @@ import {
   type LocalTime,
 } from '../../panchang';
 import { MINUTE_MS } from '../../panchang/time/units';
+import type { Language } from '../services';
 
 /** An ISO string or epoch milliseconds. */
 export type Instant = string | number;
@@ -182,4 +184,20 @@ export function createFormatters(
         : formatUtcOffset(getUtcOffsetMinutes(getEpochMs(instant), timeZone));
     },
   };
+}
+
+const formattersByKey = new Map<string, Formatters>();
+
+/** Creating formatters translates every month and weekday, so all rows of a list share one set. */
+export function getFormatters(
+  language: Language,
+  timeZone: string,
+  uses24HourClock: boolean,
+): Formatters {
+  const key = `${language} ${timeZone} ${uses24HourClock}`;
+  const formatters =
+    formattersByKey.get(key) ??
+    createFormatters(getI18n(language).t, timeZone, uses24HourClock);
+  formattersByKey.set(key, formatters);
+  return formatters;
 }

@@ -1,12 +1,6 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import {
-  type CalendarNames,
-  createCalendarNames,
-} from '../format/calendarNames';
+import { type CalendarNames, getCalendarNames } from '../format/calendarNames';
+import { useLanguage } from './useLanguage';
 
 export function useCalendarNames(): CalendarNames {
-  const { t } = useTranslation();
-  return useMemo(() => createCalendarNames(t), [t]);
+  return getCalendarNames(useLanguage());
 }

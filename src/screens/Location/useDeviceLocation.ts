@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { type City, findNearestCity } from '../../../libs/core/cities';
+import { type City, locateCity } from '../../../libs/core/cities';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
-import { isKnownTimeZone } from '../../../libs/panchang';
 
 export type LocationStatus = 'idle' | 'locating' | 'denied' | 'failed';
 
@@ -11,11 +10,11 @@ interface DeviceLocation {
   requestLocation: () => Promise<void>;
 }
 
-/** Gives `onLocated` the device's position and time zone under the name of the nearest listed city. */
+/** Asks for the device's position on request, and gives `onLocated` the city there. */
 export function useDeviceLocation(
   onLocated: (city: City) => void,
 ): DeviceLocation {
-  const { device, location } = useServices();
+  const { clock, device, location } = useServices();
   const [status, setStatus] = useState<LocationStatus>('idle');
 
   async function requestLocation(): Promise<void> {
@@ -26,17 +25,10 @@ export function useDeviceLocation(
       return;
     }
     const { lat, lon } = position;
-    const nearestCity = findNearestCity(lat, lon);
-    const deviceTimeZone = device.getTimeZone();
     setStatus('idle');
-    onLocated({
-      ...nearestCity,
-      lat,
-      lon,
-      timeZone: isKnownTimeZone(deviceTimeZone)
-        ? deviceTimeZone
-        : nearestCity.timeZone,
-    });
+    onLocated(
+      locateCity({ lat, lon, timeZone: device.getTimeZone() }, clock.getTime()),
+    );
   }
 
   return { status, requestLocation };

@@ -26,7 +26,9 @@ export function LocationStep({
   const [city, setCity] = useState<City | null>(null);
   const [query, setQuery] = useState('');
   const { status, requestLocation } = useDeviceLocation(setCity);
-  const isSearching = query.trim() !== '';
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
+  const hasQuery = query.trim() !== '';
+  const isSearching = hasQuery || isFieldFocused;
   const hasLocationFailed = status === 'denied' || status === 'failed';
 
   function selectCity(selectedCity: City): void {
@@ -40,7 +42,7 @@ export function LocationStep({
       footer={
         <Button
           label={t('common.continue')}
-          isDisabled={!city || isSearching}
+          isDisabled={!city || hasQuery}
           onPress={() => city && navigation.navigate('TraditionStep', { city })}
         />
       }
@@ -72,9 +74,11 @@ export function LocationStep({
         placeholder={t('location.search')}
         value={query}
         onChangeText={setQuery}
+        onFocus={() => setIsFieldFocused(true)}
+        onBlur={() => setIsFieldFocused(false)}
       />
-      {isSearching && <CityResults query={query} onSelect={selectCity} />}
-      {!isSearching && city && (
+      {hasQuery && <CityResults query={query} onSelect={selectCity} />}
+      {!hasQuery && city && (
         <ListCard>
           <CityRow city={city} isSelected />
         </ListCard>
