@@ -6,6 +6,7 @@ export { computeMoonPhase, type MoonPhase } from './day/moonPhase';
 export type { Choghadiya, ChoghadiyaId } from './day/muhurats';
 export {
   computePanchangDay,
+  computeRahukaal,
   type Muhurat,
   type PanchangDay,
   type PolarFallback,

@@ -2,8 +2,9 @@ import { DAY_MS } from '../../panchang/time/units';
 import type { TextContext } from '../festivals/textContext';
 import type { ScheduledNotification } from '../services';
 import { isDailyReminder, type Reminder } from './reminder';
-import { listReminderEvents, type ReminderEvent } from './reminderEvents';
+import { generateReminderEvents, type ReminderEvent } from './reminderEvents';
 import { describeReminderEvent, getEventTitle } from './reminderTexts';
+import type { Steps } from './runSteps';
 
 /** Notifee's limit on Android. iOS keeps 64. */
 export const MAX_NOTIFICATION_COUNT = 50;
@@ -56,26 +57,47 @@ function createNotification(
   };
 }
 
-/** Returns the next notifications after `nowMs`, in order, for the city and language of `context`. */
-export function computeNotificationSchedule(
+/**
+ * Computes the next notifications after `nowMs`, in order, for the city and language of `context`.
+ * The whole takes several frames, so each event and each notification is a step.
+ */
+export function* computeNotificationSchedule(
   reminders: readonly Reminder[],
   context: TextContext,
   nowMs: number,
-): ScheduledNotification[] {
+): Steps<ScheduledNotification[]> {
   const enabled = reminders.filter(({ isEnabled }) => isEnabled);
-  const daily = enabled.filter(isDailyReminder);
   const dailyCount = Math.ceil(
-    MAX_NOTIFICATION_COUNT / Math.max(daily.length, 1),
+    MAX_NOTIFICATION_COUNT /
+      Math.max(enabled.filter(isDailyReminder).length, 1),
   );
-  const listFutureEvents = (reminder: Reminder): ReminderEvent[] =>
-    listReminderEvents(reminder, context.city, nowMs, dailyCount).filter(
-      ({ fireAt }) => fireAt > nowMs,
-    );
-  return selectEvents(
-    enabled
-      .filter(reminder => !isDailyReminder(reminder))
-      .map(listFutureEvents),
-    daily.flatMap(listFutureEvents),
+  const eventsByDailyReminder: ReminderEvent[][] = [];
+  const eventsByDatedReminder: ReminderEvent[][] = [];
+  for (const reminder of enabled) {
+    const futureEvents: ReminderEvent[] = [];
+    for (const event of generateReminderEvents(
+      reminder,
+      context.city,
+      nowMs,
+      dailyCount,
+    )) {
+      if (event.fireAt > nowMs) futureEvents.push(event);
+      yield;
+    }
+    if (isDailyReminder(reminder)) {
+      eventsByDailyReminder.push(futureEvents);
+    } else {
+      eventsByDatedReminder.push(futureEvents);
+    }
+  }
+  const notifications: ScheduledNotification[] = [];
+  for (const event of selectEvents(
+    eventsByDatedReminder,
+    eventsByDailyReminder.flat(),
     nowMs,
-  ).map(event => createNotification(event, context));
+  )) {
+    yield;
+    notifications.push(createNotification(event, context));
+  }
+  return notifications;
 }

@@ -1,7 +1,7 @@
 import {
   addDays,
   computeFestivalDetails,
-  computePanchangDay,
+  computeRahukaal,
   convertLocalTimeToInstant,
   type FestivalDetails,
   getCivilDate,
@@ -27,7 +27,8 @@ import {
 
 /** Covers a lunar year with an adhika month. */
 const YEARLY_HORIZON_DAYS = 400;
-const MONTHLY_HORIZON_DAYS = 120;
+const MONTH_DAYS = 31;
+const MONTHLY_HORIZON_MONTHS = 4;
 /** A day's notice of a sunrise or a midnight puja must not wake anyone. */
 const EARLIEST_DAY_LEAD_HOUR = 8;
 
@@ -65,37 +66,51 @@ function computeFireAt(
   return convertLocalTimeToInstant(addDays(date, -1), time, timeZone);
 }
 
-function listOccurrences(
+/** A monthly vrat is evaluated one month at a time, which keeps each step short. */
+function* generateOccurrences(
   { festivalId, date }: ReminderOfKind<'festival'>,
   location: Location,
   today: string,
-): OccurrenceRef[] {
-  if (date !== null) return [{ festivalId, date }];
-  const horizonDays = isMonthlyVrat(festivalId)
-    ? MONTHLY_HORIZON_DAYS
-    : YEARLY_HORIZON_DAYS;
-  // Yesterday's fast can still have its parana or moonrise ahead.
-  return listFestivalOccurrences(
-    addDays(today, -1),
-    addDays(today, horizonDays),
-    location,
-    [festivalId],
-  );
+): Generator<OccurrenceRef> {
+  if (date !== null) {
+    yield { festivalId, date };
+    return;
+  }
+  const [periodCount, periodDays] = isMonthlyVrat(festivalId)
+    ? [MONTHLY_HORIZON_MONTHS, MONTH_DAYS]
+    : [1, YEARLY_HORIZON_DAYS];
+  for (let index = 0; index < periodCount; index++) {
+    // Yesterday's fast can still have its parana or moonrise ahead.
+    const startDate = addDays(today, index * periodDays - 1);
+    const endDate = addDays(startDate, periodDays - 1);
+    yield* listFestivalOccurrences(startDate, endDate, location, [festivalId]);
+  }
 }
 
-function listOccasions(
+/** Yields `date`, or if it is null, `dayCount` days from `today`. */
+function* generateDates(
+  date: string | null,
+  today: string,
+  dayCount: number,
+): Generator<string> {
+  if (date !== null) {
+    yield date;
+    return;
+  }
+  for (let index = 0; index < dayCount; index++) {
+    yield addDays(today, index);
+  }
+}
+
+function* generateOccasions(
   reminder: Reminder,
   location: Location,
   today: string,
   dayCount: number,
-): Occasion[] {
-  const listDates = (date: string | null): string[] =>
-    date === null
-      ? Array.from({ length: dayCount }, (_, index) => addDays(today, index))
-      : [date];
+): Generator<Occasion> {
   switch (reminder.kind) {
     case 'festival':
-      return listOccurrences(reminder, location, today).map(occurrence => {
+      for (const occurrence of generateOccurrences(reminder, location, today)) {
         const details = computeFestivalDetails(occurrence, location);
         const { kind, start, end } = getFestivalEvent(
           details,
@@ -103,28 +118,29 @@ function listOccasions(
           location,
         );
         const festival = { details, eventKind: kind };
-        return { date: details.date, start, end, festival };
-      });
+        yield { date: details.date, start, end, festival };
+      }
+      return;
     case 'rahukaal':
-      return listDates(reminder.date).map(date => ({
-        date,
-        ...computePanchangDay(date, location).rahukaal,
-      }));
+      for (const date of generateDates(reminder.date, today, dayCount)) {
+        yield { date, ...computeRahukaal(date, location) };
+      }
+      return;
     case 'routine':
-    case 'custom':
-      return listDates(reminder.kind === 'custom' ? reminder.date : null).map(
-        date => ({
+    case 'custom': {
+      const oneOffDate = reminder.kind === 'custom' ? reminder.date : null;
+      for (const date of generateDates(oneOffDate, today, dayCount)) {
+        const start = convertLocalTimeToInstant(
           date,
-          start: convertLocalTimeToInstant(
-            date,
-            reminder.time,
-            location.timeZone,
-          ),
-          end: null,
-        }),
-      );
+          reminder.time,
+          location.timeZone,
+        );
+        yield { date, start, end: null };
+      }
+      return;
+    }
     case 'yearlyTithi':
-      return listPersonalTithiOccurrences(
+      yield* listPersonalTithiOccurrences(
         reminder.tithi,
         today,
         addDays(today, YEARLY_HORIZON_DAYS),
@@ -138,28 +154,32 @@ function listOccasions(
 }
 
 /**
- * Lists a reminder's events in order, from the date of `nowMs`; the first ones can have passed.
- * A daily reminder yields at least `dailyCount` future events.
+ * Yields a reminder's events in order, from the date of `nowMs`; the first ones can have passed.
+ * There is at least one, and a daily reminder has at least `dailyCount` in the future.
  */
-export function listReminderEvents(
+export function* generateReminderEvents(
   reminder: Reminder,
   location: Location,
   nowMs: number,
   dailyCount = 1,
-): ReminderEvent[] {
-  const today = getCivilDate(nowMs, location.timeZone);
+): Generator<ReminderEvent> {
+  const { timeZone } = location;
+  const today = getCivilDate(nowMs, timeZone);
   // With a lead time, the notifications of both today and tomorrow can have passed.
-  return listOccasions(reminder, location, today, dailyCount + 2).map(
-    occasion => ({
-      ...occasion,
-      reminder,
-      fireAt: computeFireAt(
-        occasion.start,
-        reminder.leadMinutes,
-        location.timeZone,
-      ),
-    }),
-  );
+  const dayCount = dailyCount + 2;
+  for (const occasion of generateOccasions(
+    reminder,
+    location,
+    today,
+    dayCount,
+  )) {
+    const fireAt = computeFireAt(
+      occasion.start,
+      reminder.leadMinutes,
+      timeZone,
+    );
+    yield { ...occasion, reminder, fireAt };
+  }
 }
 
 /** Returns the next event to fire, or else the last one, whose `fireAt` has passed. */
@@ -168,8 +188,10 @@ export function getCurrentEvent(
   location: Location,
   nowMs: number,
 ): ReminderEvent {
-  const events = listReminderEvents(reminder, location, nowMs);
-  return (
-    events.find(({ fireAt }) => fireAt > nowMs) ?? events[events.length - 1]
-  );
+  const passedEvents: ReminderEvent[] = [];
+  for (const event of generateReminderEvents(reminder, location, nowMs)) {
+    if (event.fireAt > nowMs) return event;
+    passedEvents.push(event);
+  }
+  return passedEvents[passedEvents.length - 1];
 }

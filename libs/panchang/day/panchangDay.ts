@@ -90,6 +90,13 @@ function describeElement(
   };
 }
 
+/** Costs much less than `computePanchangDay`, since it needs no position of the Moon. */
+export function computeRahukaal(date: string, location: Location): TimeSpan {
+  assertSupportedDate(date);
+  const day = getDayOfDate(getLocalSky(location), date);
+  return computeKaal('rahukaal', day, getWeekday(date));
+}
+
 export function computePanchangDay(
   date: string,
   location: Location,

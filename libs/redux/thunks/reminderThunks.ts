@@ -1,27 +1,56 @@
+import { shallowEqual } from 'react-redux';
+
+import type { City } from '../../core/cities';
 import { createTextContext } from '../../core/festivals/textContext';
 import { computeNotificationSchedule } from '../../core/reminders/notificationSchedule';
+import type { Reminder } from '../../core/reminders/reminder';
+import { runSteps } from '../../core/reminders/runSteps';
+import type { Language } from '../../core/services';
 import type { AppThunk } from '../store';
 
-/** Replaces the pending notifications with the next ones, or with none while the permission is denied. */
+interface ScheduleInput {
+  reminders: Reminder[];
+  city: City | undefined;
+  language: Language;
+}
+
+/**
+ * Replaces the pending notifications with the next ones, or with none while the permission is
+ * denied. The result is discarded if its input changes meanwhile, since that starts another sync.
+ */
 export function syncNotifications(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services }) => {
     const { clock, device, notifications } = services;
+
+    function getInput(): ScheduleInput {
+      const { profile, reminders, settings } = getState();
+      return {
+        reminders: reminders.reminders,
+        city: profile.profile?.city,
+        language: settings.language ?? device.getLanguage(),
+      };
+    }
+
     const permission = await notifications.getPermission();
-    // The state is read after the await, so that overlapping calls apply the newest one.
-    const { profile, reminders, settings } = getState();
-    if (!profile.profile) return;
+    const input = getInput();
+    if (!input.city) return;
     const context = createTextContext(
-      settings.language ?? device.getLanguage(),
-      profile.profile.city,
+      input.language,
+      input.city,
       device.uses24HourClock(),
     );
-    await notifications.replaceScheduled(
+    const schedule = await runSteps(
       computeNotificationSchedule(
-        permission === 'granted' ? reminders.reminders : [],
+        permission === 'granted' ? input.reminders : [],
         context,
         clock.getTime(),
       ),
-      context.t('reminders.title'),
     );
+    if (shallowEqual(input, getInput())) {
+      await notifications.replaceScheduled(
+        schedule,
+        context.t('reminders.title'),
+      );
+    }
   };
 }

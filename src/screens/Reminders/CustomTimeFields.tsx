@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DateTimeField } from '../../../libs/components/Form/DateTimeField';
 import { useToday } from '../../../libs/core/hooks/useClock';
 import type { ReminderFormValues } from '../../../libs/core/reminders/reminderForm';
 import { LAST_SUPPORTED_DATE } from '../../../libs/panchang';
-import { DateTimeField } from '../../../libs/components/Form/DateTimeField';
 
 export function CustomTimeFields({
   control,

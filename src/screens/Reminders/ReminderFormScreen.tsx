@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../libs/components/Button/Button';
 import { IconButton } from '../../../libs/components/Button/IconButton';
+import { DiscardGuard } from '../../../libs/components/Form/DiscardGuard';
 import { TextField } from '../../../libs/components/Form/TextField';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
@@ -25,7 +26,6 @@ import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectReminder } from '../../../libs/redux/reducers/remindersSlice';
 import type { RootParams } from '../../navigation/routes';
 import { CustomTimeFields } from './CustomTimeFields';
-import { DiscardGuard } from '../../../libs/components/Form/DiscardGuard';
 import { LeadField } from './LeadField';
 import { useReminderActions } from './useReminderActions';
 import { YearlyTithiFields } from './YearlyTithiFields';

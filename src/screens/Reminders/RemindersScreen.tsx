@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../libs/components/Button/IconButton';
 import { EmptyState } from '../../../libs/components/Feedback/EmptyState';
 import { Note } from '../../../libs/components/Feedback/Note';
+import { CardList } from '../../../libs/components/List/CardList';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
 import { useTextContext } from '../../../libs/core/festivals/useTextContext';
@@ -15,7 +16,6 @@ import {
 } from '../../../libs/core/reminders/sortReminders';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectReminders } from '../../../libs/redux/reducers/remindersSlice';
-import { CardList } from '../../../libs/components/List/CardList';
 import { AddReminderMenu } from './AddReminderMenu';
 import { DeliveryBanner } from './DeliveryBanner';
 import { ReminderRow } from './ReminderRow';

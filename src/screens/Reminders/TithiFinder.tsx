@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CitySearchSheet } from '../../../libs/components/CitySearch/CitySearchSheet';
 import { Note } from '../../../libs/components/Feedback/Note';
+import { DateTimeField } from '../../../libs/components/Form/DateTimeField';
 import { PickerField } from '../../../libs/components/Form/PickerField';
 import type { City } from '../../../libs/core/cities';
 import { getCityLabel } from '../../../libs/core/format/cityNames';
@@ -14,7 +15,6 @@ import {
   FIRST_SUPPORTED_DATE,
   type LunarDate,
 } from '../../../libs/panchang';
-import { DateTimeField } from '../../../libs/components/Form/DateTimeField';
 
 interface OriginalMoment {
   date: string | null;

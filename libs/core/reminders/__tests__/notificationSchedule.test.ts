@@ -27,7 +27,14 @@ function computeSchedule(
     createProfile(cityQuery).city,
     false,
   );
-  return computeNotificationSchedule(reminders, context, Date.parse(now));
+  const steps = computeNotificationSchedule(
+    reminders,
+    context,
+    Date.parse(now),
+  );
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }
 
 function listFireTimes(...parameters: Parameters<typeof computeSchedule>) {

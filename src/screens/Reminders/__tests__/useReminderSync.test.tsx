@@ -115,6 +115,21 @@ test('a sync in flight schedules nothing after the data is erased', async () => 
   expect(services.notifications.scheduled).toEqual([]);
 });
 
+test('a schedule is discarded if the data is erased while it is computed', async () => {
+  const services = createTestServices();
+  await saveState(services, { slices: { reminders: { reminders: [DIWALI] } } });
+  const { store } = await loadStore(services);
+  // The sync reads this setting after the state, just before it computes.
+  jest.spyOn(services.device, 'uses24HourClock').mockImplementation(() => {
+    store.dispatch(allDataErased());
+    return false;
+  });
+
+  await store.dispatch(syncNotifications());
+
+  expect(services.notifications.scheduled).toEqual([]);
+});
+
 test.each([
   ['festival', 'Why this date?'],
   ['rahukaal', 'Thursday, 28 October'],
