@@ -24,12 +24,10 @@ export function isMonthlyVrat(festivalId: string): boolean {
   return MONTHLY_VRAT_IDS.includes(festivalId);
 }
 
-/** Whether the festival is annual, Ekadashi or Purnima. The other vrats are not announced as the next festival. */
-export function isMajorFestival(festivalId: string): boolean {
-  return (
-    !isMonthlyVrat(festivalId) || ['ekadashi', 'purnima'].includes(festivalId)
-  );
-}
+/** The annual festivals, Ekadashi and Purnima. The other vrats are not announced as the next festival. */
+export const MAJOR_FESTIVAL_IDS = FESTIVALS.map(({ id }) => id).filter(
+  id => !isMonthlyVrat(id) || ['ekadashi', 'purnima'].includes(id),
+);
 
 export function getFestival(festivalId: string): Festival {
   const festival = FESTIVALS.find(({ id }) => id === festivalId);

@@ -9,7 +9,9 @@ function describeTithiRule(
   { t, formatDuration }: TextContext,
 ): string[] {
   const { observance, candidates, decidedBy } = explanation;
-  const [{ start, end }] = candidates.filter(({ isSelected }) => isSelected);
+  const [{ start, end, isMoonriseAbsent }] = candidates.filter(
+    ({ isSelected }) => isSelected,
+  );
   const tithi = createCalendarNames(t).getFullTithiName(explanation.tithiIndex);
   const when = t(`festivals.why.when.${observance}`);
   const rule =
@@ -22,9 +24,19 @@ function describeTithiRule(
           tithi,
           duration: formatDuration(Date.parse(end) - Date.parse(start)),
         });
-  return decidedBy === 'only-qualifying-day'
-    ? [rule]
-    : [rule, t(`festivals.why.decisions.${decidedBy}`)];
+  const isTithiStartDay =
+    observance === 'sunrise' && decidedBy === 'fallback-previous';
+  return [
+    rule,
+    ...(isMoonriseAbsent ? [t('festivals.why.absentMoonrise')] : []),
+    ...(decidedBy === 'only-qualifying-day'
+      ? []
+      : [
+          t(
+            `festivals.why.decisions.${isTithiStartDay ? 'tithi-start-day' : decidedBy}`,
+          ),
+        ]),
+  ];
 }
 
 function describeRule(

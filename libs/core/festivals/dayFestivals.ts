@@ -14,14 +14,12 @@ export interface DayFestival {
   description: string;
 }
 
-/** The Navratri that began before `date`, described by the goddess of that date. */
-export function listNavratriRows(
-  date: string,
-  { t, city, language }: TextContext,
-): DayFestival[] {
-  const navratri = findOngoingNavratri(date, city);
-  if (!navratri) return [];
-  const description = navratri.days
+/** "Day 2: Brahmacharini", with a line for each day of Navratri in `days`. */
+export function describeNavratriDays(
+  days: number[],
+  { t, language }: TextContext,
+): string {
+  return days
     .map(day =>
       t('festivals.navratriDay', {
         day,
@@ -29,7 +27,30 @@ export function listNavratriRows(
       }),
     )
     .join('\n');
+}
+
+/** The Navratri that began before `date`, described by the goddess of that date. */
+export function listNavratriRows(
+  date: string,
+  context: TextContext,
+): DayFestival[] {
+  const navratri = findOngoingNavratri(date, context.city);
+  if (!navratri) return [];
+  const description = describeNavratriDays(navratri.days, context);
   return [{ occurrence: navratri.details, description }];
+}
+
+/** The festivals and vrats whose own date is `date`. */
+export function listEntryRows(
+  date: string,
+  context: TextContext,
+): DayFestival[] {
+  return mergeCoincidingVrats(
+    listFestivalOccurrences(date, date, context.city),
+  ).map(entry => ({
+    occurrence: entry,
+    description: describeEntry(entry, context),
+  }));
 }
 
 /** Lists what a family observes on `date`: its festivals, a day of Navratri, and the previous day's parana. */
@@ -39,12 +60,7 @@ export function listDayFestivals(
 ): DayFestival[] {
   const { city } = context;
   return [
-    ...mergeCoincidingVrats(listFestivalOccurrences(date, date, city)).map(
-      entry => ({
-        occurrence: entry,
-        description: describeEntry(entry, context),
-      }),
-    ),
+    ...listEntryRows(date, context),
     ...listNavratriRows(date, context),
     ...listCarriedEvents(date, city)
       .filter(({ event }) => event.kind === 'parana')

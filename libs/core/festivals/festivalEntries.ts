@@ -4,7 +4,7 @@ import {
   listFestivalOccurrences,
   type Location,
 } from '../../panchang';
-import { isMajorFestival } from './catalog';
+import { MAJOR_FESTIVAL_IDS } from './catalog';
 
 /** A row of a festival list. */
 export interface FestivalEntry extends FestivalOccurrence {
@@ -13,6 +13,8 @@ export interface FestivalEntry extends FestivalOccurrence {
 }
 
 const MAX_EKADASHI_GAP_DAYS = 17;
+/** These often share a date with the festival of the tithi before them. */
+const PRINCIPAL_FESTIVAL_IDS = ['diwali', 'dussehra'];
 
 function isCoinciding(
   festival: FestivalOccurrence,
@@ -47,13 +49,29 @@ export function mergeCoincidingVrats(
   );
 }
 
+/** The one occurrence that represents a date. `sameDate` lists annual festivals first. */
+export function getForemostFestival(
+  sameDate: readonly FestivalOccurrence[],
+): FestivalOccurrence {
+  return (
+    sameDate.find(({ festivalId }) =>
+      PRINCIPAL_FESTIVAL_IDS.includes(festivalId),
+    ) ?? sameDate[0]
+  );
+}
+
 /** The first major festival on or after `date`. */
 export function findNextFestival(
   date: string,
   location: Location,
 ): FestivalOccurrence {
-  const endDate = addDays(date, MAX_EKADASHI_GAP_DAYS);
-  return listFestivalOccurrences(date, endDate, location).filter(
-    ({ festivalId }) => isMajorFestival(festivalId),
-  )[0];
+  const occurrences = listFestivalOccurrences(
+    date,
+    addDays(date, MAX_EKADASHI_GAP_DAYS),
+    location,
+    MAJOR_FESTIVAL_IDS,
+  );
+  return getForemostFestival(
+    occurrences.filter(occurrence => occurrence.date === occurrences[0].date),
+  );
 }

@@ -33,6 +33,11 @@ function createEvents(
     : [{ kind, ...timing }];
 }
 
+function createSunriseParana(date: string, location: Location): FestivalEvent {
+  const { nextSunrise } = computePanchangDay(date, location);
+  return { kind: 'parana', start: nextSunrise, end: null };
+}
+
 /** Lists at least one event, in order of start. A moonrise that does not occur is omitted. */
 export function listFestivalEvents(
   details: FestivalDetails,
@@ -44,20 +49,25 @@ export function listFestivalEvents(
     // The fast begins on the previous evening, so the two offerings are its only fixed times.
     return [
       ...createEvents('sunset', sunset),
-      ...createEvents('parana', computePanchangDay(date, location).nextSunrise),
+      createSunriseParana(date, location),
+    ];
+  }
+  if (festivalId === 'hartalika-teej') {
+    // The fast lasts through the night, so a sunset would be mistaken for its end.
+    return [
+      ...createEvents('fast', details.fastStart),
+      createSunriseParana(date, location),
     ];
   }
   const { isFast } = getFestival(festivalId);
   const window = { start: details.windowStart, end: details.windowEnd };
   const isAllDay = !puja && !parana;
+  const isDaylightFast = windowKind === 'daylight' && isAllDay && isFast;
   return [
     ...createEvents('fast', isFast ? details.fastStart : null),
     ...createEvents('puja', puja),
     ...createEvents('observance', isAllDay && !isFast ? window : null),
-    ...createEvents(
-      'sunset',
-      windowKind === 'daylight' && isAllDay && isFast ? sunset : null,
-    ),
+    ...createEvents('sunset', isDaylightFast && !moonrise ? sunset : null),
     ...createEvents('moonrise', moonrise),
     ...createEvents('parana', parana),
   ].sort((first, second) => Date.parse(first.start) - Date.parse(second.start));

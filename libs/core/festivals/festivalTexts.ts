@@ -61,7 +61,7 @@ export function describeWindow(
   context: TextContext,
 ): string {
   const { t, city, formatTiming } = context;
-  const { windowKind, moonrise, date, puja } = details;
+  const { windowKind, moonrise, date } = details;
   if (windowKind === 'sunrise-to-moonrise' && moonrise) {
     return t('festivals.untilMoonrise', {
       time: formatTiming({ start: moonrise, end: null }, date),
@@ -69,7 +69,7 @@ export function describeWindow(
   }
   const event = getFestivalEvent(
     details,
-    puja && windowKind !== 'sunrise-to-moonrise' ? 'puja' : 'moonrise',
+    moonrise || windowKind === 'sunrise-to-moonrise' ? 'moonrise' : 'puja',
     city,
   );
   return event.kind === 'fast'

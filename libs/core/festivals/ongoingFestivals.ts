@@ -48,7 +48,17 @@ export function getEndMs({ start, end }: FestivalEvent): number {
   return Date.parse(end ?? start);
 }
 
-/** Finds the Navratri that began before `date`, with the days (1 to 9) that fall on `date`. */
+/** The days of a Navratri (1 to 9) that fall on `date`. Other festivals have none. */
+export function listNavratriDaysOn(
+  { navratriDays }: FestivalDetails,
+  date: string,
+): number[] {
+  return (navratriDays ?? [])
+    .filter(day => day.date <= date && date <= day.endDate)
+    .map(({ day }) => day);
+}
+
+/** Finds the Navratri that began before `date`, with its days that fall on `date`. */
 export function findOngoingNavratri(
   date: string,
   location: Location,
@@ -61,8 +71,6 @@ export function findOngoingNavratri(
   );
   if (!occurrence || occurrence.date === date) return null;
   const details = computeFestivalDetails(occurrence, location);
-  const days = (details.navratriDays ?? [])
-    .filter(day => day.date <= date && date <= day.endDate)
-    .map(({ day }) => day);
+  const days = listNavratriDaysOn(details, date);
   return days.length > 0 ? { details, days } : null;
 }

@@ -14,6 +14,8 @@ import {
 import type { Language } from '../services';
 
 const LATE_NIGHT_END_HOUR = 4;
+/** A span that lasts beyond this hour belongs to the morning. */
+const MORNING_START_HOUR = 6;
 
 /** An instant, or a span if it has an `end`. */
 export interface Timing {
@@ -66,7 +68,8 @@ export function createTextContext(
   /** "Monday night, 12:15" can mean either of two nights, so a start after midnight names both weekdays. */
   function formatTiming(timing: Timing, date: string): string {
     const start = getDisplayedTime(timing.start);
-    return start.hour < LATE_NIGHT_END_HOUR
+    const end = timing.end === null ? start : getDisplayedTime(timing.end);
+    return start.hour < LATE_NIGHT_END_HOUR && end.hour < MORNING_START_HOUR
       ? t('festivals.lateNightTime', {
           time: formatTimes(timing, start.date),
           previousDay: formatDate(addDays(start.date, -1), 'shortWeekday'),

@@ -12,6 +12,7 @@ import { addDays } from '../time/civilDate';
 import { formatInstant, formatInterval, type TimeSpan } from '../time/interval';
 import { getCivilDate } from '../time/timeZone';
 import {
+  type DaySelection,
   evaluateCandidate,
   selectDay,
   type TithiDecision,
@@ -60,7 +61,7 @@ export interface TithiExplanation extends ExplainedDate {
   requiredMuhurtaCount: number | null;
   /** The tithi must cover at least 24 minutes of a candidate's window. */
   requiresGhati: boolean;
-  /** The days that the tithi touches, and the selected one: one to three, in order. */
+  /** In order: the selected day with the days that the tithi touches, or with the other day of a fallback. */
   candidates: CandidateDay[];
   decidedBy: TithiDecision;
 }
@@ -86,31 +87,43 @@ function createExplainedDate(date: string, otherDate: string): ExplainedDate {
   return { date, alternativeDate: otherDate === date ? null : otherDate };
 }
 
+/** A fallback chooses between the two days whose observances enclose the tithi. */
+function getCandidateSerialBounds(
+  sky: LocalSky,
+  { tithi, daySerial, decidedBy }: DaySelection,
+): [number, number] {
+  if (decidedBy === 'fallback-previous') return [daySerial, daySerial + 1];
+  if (decidedBy === 'fallback-next') return [daySerial - 1, daySerial];
+  return [
+    Math.min(daySerial, getDayAt(sky, tithi.startMs).serial),
+    Math.max(daySerial, getDayAt(sky, tithi.endMs).serial),
+  ];
+}
+
 function listCandidateDays(
   sky: LocalSky,
   { rule, selection }: TithiEvaluation,
 ): CandidateDay[] {
   const { tithi, daySerial: selectedSerial } = selection;
-  return listIntegers(
-    Math.min(selectedSerial, getDayAt(sky, tithi.startMs).serial),
-    Math.max(selectedSerial, getDayAt(sky, tithi.endMs).serial),
-  ).map(daySerial => {
-    const { window, qualifies } = evaluateCandidate(
-      sky,
-      rule,
-      tithi,
-      daySerial,
-    );
-    return {
-      date: getDateOfSerial(sky, daySerial),
-      ...formatInterval(window),
-      qualifies,
-      isSelected: daySerial === selectedSerial,
-      isMoonriseAbsent:
-        rule.observance === 'moonrise' &&
-        findEveningMoonrise(sky, sky.getDay(daySerial)) === null,
-    };
-  });
+  return listIntegers(...getCandidateSerialBounds(sky, selection)).map(
+    daySerial => {
+      const { window, qualifies } = evaluateCandidate(
+        sky,
+        rule,
+        tithi,
+        daySerial,
+      );
+      return {
+        date: getDateOfSerial(sky, daySerial),
+        ...formatInterval(window),
+        qualifies,
+        isSelected: daySerial === selectedSerial,
+        isMoonriseAbsent:
+          rule.observance === 'moonrise' &&
+          findEveningMoonrise(sky, sky.getDay(daySerial)) === null,
+      };
+    },
+  );
 }
 
 function explainTithi(

@@ -15,6 +15,7 @@ import {
   type Interval,
   type TimeSpan,
 } from '../time/interval';
+import { GHATI_MS } from '../time/units';
 import { type DaySelection, selectDay } from './daySelection';
 import {
   clipToTithi,
@@ -77,6 +78,7 @@ function computePuja(
 /**
  * Parana follows Hari Vasara, the first quarter of Dwadashi, in the first three
  * muhurtas of the next day. If Hari Vasara outlasts those, parana is in aparahna.
+ * Only the end of Dwadashi can make it shorter than a ghati.
  */
 function computeParana(
   sky: LocalSky,
@@ -87,15 +89,17 @@ function computeParana(
   const hariVasaraEndMs = getIntervalPart(dwadashi, 0, 4).endMs;
   const morningEndMs = getPositionInstant(day, 3);
   if (hariVasaraEndMs < morningEndMs) {
-    return {
-      startMs: Math.max(day.sunriseMs, hariVasaraEndMs),
-      endMs: Math.min(morningEndMs, dwadashi.endMs),
-    };
+    const startMs = Math.max(day.sunriseMs, hariVasaraEndMs);
+    const endMs = Math.max(morningEndMs, startMs + GHATI_MS);
+    return { startMs, endMs: Math.min(endMs, dwadashi.endMs) };
   }
   const aparahna = getObservanceInterval(sky, day, 'aparahna');
   const muhurtaMs = Math.round(getDurationMs(getDaylightInterval(day)) / 15);
   const startMs = Math.max(aparahna.startMs, hariVasaraEndMs);
-  return { startMs, endMs: Math.max(aparahna.endMs, startMs + muhurtaMs) };
+  return {
+    startMs,
+    endMs: Math.max(aparahna.endMs, startMs + muhurtaMs, startMs + GHATI_MS),
+  };
 }
 
 /** The first day follows the festival's rule and the others the tithi at sunrise. */

@@ -8,11 +8,14 @@ import { ArtworkBackground } from '../../../libs/components/Art/ArtworkBackgroun
 import { Glow } from '../../../libs/components/Art/Glow';
 import { Mandala } from '../../../libs/components/Art/Mandala';
 import { getFestival } from '../../../libs/core/festivals/catalog';
+import { describeNavratriDays } from '../../../libs/core/festivals/dayFestivals';
 import { getOccurrenceName } from '../../../libs/core/festivals/festivalNames';
 import { describeCountdown } from '../../../libs/core/festivals/festivalTexts';
+import { listNavratriDaysOn } from '../../../libs/core/festivals/ongoingFestivals';
 import { useTextContext } from '../../../libs/core/festivals/useTextContext';
 import { useToday } from '../../../libs/core/hooks/useClock';
 import { countDaysBetween, type FestivalDetails } from '../../../libs/panchang';
+import { useTheme } from '../../../libs/styles';
 
 export function FestivalHero({
   details,
@@ -21,6 +24,7 @@ export function FestivalHero({
 }): ReactElement {
   const context = useTextContext();
   const { top } = useSafeAreaInsets();
+  const { isLargeText } = useTheme();
   const today = useToday();
   const { gradient, motif } = getFestival(details.festivalId).artwork;
   const isThisYear = details.date.slice(0, 4) === today.slice(0, 4);
@@ -28,10 +32,14 @@ export function FestivalHero({
     details.date,
     isThisYear ? 'weekdayDayMonth' : 'weekdayDayMonthYear',
   );
-  const countdown = describeCountdown(
-    countDaysBetween(today, details.date),
-    context,
-  );
+  const navratriDays = listNavratriDaysOn(details, today);
+  const subtitleParts =
+    navratriDays.length > 0
+      ? [context.t('common.today'), describeNavratriDays(navratriDays, context)]
+      : [
+          date,
+          describeCountdown(countDaysBetween(today, details.date), context),
+        ];
   return (
     <ArtworkBackground
       gradient={gradient}
@@ -50,7 +58,7 @@ export function FestivalHero({
         {getOccurrenceName(details, context.language)}
       </AppText>
       <AppText color="onArtworkSecondary" align="center">
-        {`${date} · ${countdown}`}
+        {subtitleParts.join(isLargeText ? '\n' : ' · ')}
       </AppText>
     </ArtworkBackground>
   );

@@ -26,6 +26,9 @@ export function FestivalTimes({
     label: getEventLabel(details.festivalId, event.kind, context),
     value: formatEventTiming(event, details.date, context),
   }));
+  const hasParana = stats.some(
+    ({ label }) => label === t('festivals.events.parana'),
+  );
   const rows = isLargeText ? stats.map(stat => [stat]) : [stats];
   return (
     <>
@@ -35,7 +38,7 @@ export function FestivalTimes({
         ))}
         <AppText variant="caption" color="textSecondary" align="center">
           {[
-            details.parana && t('festivals.paranaHint'),
+            hasParana && t('festivals.paranaHint'),
             t('festivals.timesFor', { place: formatPlace(details.sunset) }),
           ]
             .filter(Boolean)

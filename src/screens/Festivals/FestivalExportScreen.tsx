@@ -7,14 +7,15 @@ import { Button } from '../../../libs/components/Button/Button';
 import { Chip } from '../../../libs/components/Chip/Chip';
 import { useShowToast } from '../../../libs/components/Feedback/ToastHost';
 import { CheckCircle } from '../../../libs/components/Form/CheckCircle';
+import { CardList } from '../../../libs/components/List/CardList';
 import { ListRow } from '../../../libs/components/List/ListRow';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
 import {
   FESTIVALS,
   getFestival,
-  isMajorFestival,
   isMonthlyVrat,
+  MAJOR_FESTIVAL_IDS,
 } from '../../../libs/core/festivals/catalog';
 import { createFestivalCalendarFile } from '../../../libs/core/festivals/festivalCalendarFile';
 import { getFestivalName } from '../../../libs/core/festivals/festivalNames';
@@ -22,7 +23,6 @@ import { useTextContext } from '../../../libs/core/festivals/useTextContext';
 import { getCityLabel } from '../../../libs/core/format/cityNames';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
 import { CARD_GAP } from '../../../libs/styles';
-import { CardList } from '../../../libs/components/List/CardList';
 import { useFestivalYear } from './useFestivalYear';
 
 const FESTIVAL_IDS = FESTIVALS.map(({ id }) => id);
@@ -37,9 +37,7 @@ export function FestivalExportScreen(): ReactElement {
   const { clock, haptics, share } = useServices();
   const showToast = useShowToast();
   const { occurrences, isComplete } = useFestivalYear();
-  const [selectedIds, setSelectedIds] = useState(
-    FESTIVAL_IDS.filter(isMajorFestival),
-  );
+  const [selectedIds, setSelectedIds] = useState(MAJOR_FESTIVAL_IDS);
   const listedIds = [
     ...new Set([
       ...FESTIVAL_IDS.filter(isMonthlyVrat),

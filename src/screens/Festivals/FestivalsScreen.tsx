@@ -2,7 +2,9 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../libs/components/Button/IconButton';
+import { EmptyState } from '../../../libs/components/Feedback/EmptyState';
 import { SearchField } from '../../../libs/components/Form/SearchField';
+import { CardList } from '../../../libs/components/List/CardList';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { TabHeader } from '../../../libs/components/Screen/TabHeader';
 import type { DeityId } from '../../../libs/core/deities/deities';
@@ -12,12 +14,10 @@ import { useTextContext } from '../../../libs/core/festivals/useTextContext';
 import { getCityLabel } from '../../../libs/core/format/cityNames';
 import { useToday } from '../../../libs/core/hooks/useClock';
 import { CARD_GAP, SCREEN_MARGIN } from '../../../libs/styles';
-import { EmptyState } from '../../../libs/components/Feedback/EmptyState';
 import { useAppNavigation } from '../../navigation/routes';
 import { DeityFilter } from './DeityFilter';
 import { FestivalListHeader } from './FestivalListHeader';
 import { DatedFestivalRow } from './FestivalRow';
-import { CardList } from '../../../libs/components/List/CardList';
 import { useFestivalYear } from './useFestivalYear';
 
 export function FestivalsScreen(): ReactElement {

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { ArtworkTile } from '../../../libs/components/Art/ArtworkTile';
 import { Card } from '../../../libs/components/Card/Card';
 import { Icon } from '../../../libs/components/Icon/Icon';
+import { listEntryRows } from '../../../libs/core/festivals/dayFestivals';
 import {
   describeCountdown,
   describeWindow,
@@ -26,7 +27,15 @@ export function NextFestivalCard(): ReactElement {
   const { isLargeText } = useTheme();
   const festival = useUpcomingFestival();
   const openFestival = useOpenFestival();
-  const dayCount = countDaysBetween(useToday(), festival.date);
+  const today = useToday();
+  const otherRowsOfToday = useMemo(
+    () =>
+      listEntryRows(today, context).filter(
+        ({ occurrence }) => occurrence.festivalId !== festival.festivalId,
+      ),
+    [today, context, festival],
+  );
+  const dayCount = countDaysBetween(today, festival.date);
   const isToday = dayCount === 0;
   const caption = t(
     isToday ? 'festivals.todaysFestival' : 'festivals.nextFestival',
@@ -36,7 +45,7 @@ export function NextFestivalCard(): ReactElement {
     : formatDate(festival.date, 'weekdayDayMonth');
   return (
     <>
-      <OngoingFestivals />
+      <OngoingFestivals additionalRows={otherRowsOfToday} />
       <Card
         aria-label={`${caption}: ${festival.name}, ${subtitle}, ${describeCountdown(dayCount, context)}`}
         onPress={() => openFestival(festival)}

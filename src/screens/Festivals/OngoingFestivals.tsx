@@ -1,6 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { listNavratriRows } from '../../../libs/core/festivals/dayFestivals';
+import {
+  type DayFestival,
+  listNavratriRows,
+} from '../../../libs/core/festivals/dayFestivals';
 import { describeEvent } from '../../../libs/core/festivals/festivalTexts';
 import {
   getEndMs,
@@ -11,7 +14,11 @@ import { useCurrentMinute, useToday } from '../../../libs/core/hooks/useClock';
 import { DayFestivalsCard } from './DayFestivals';
 
 /** Keeps in view a Navratri in progress, and yesterday's festival until its parana, moonrise or puja is over. */
-export function OngoingFestivals(): ReactElement {
+export function OngoingFestivals({
+  additionalRows = [],
+}: {
+  additionalRows?: DayFestival[];
+}): ReactElement {
   const context = useTextContext();
   const today = useToday();
   const nowMs = useCurrentMinute();
@@ -27,5 +34,5 @@ export function OngoingFestivals(): ReactElement {
     ],
     [today, nowMs, context],
   );
-  return <DayFestivalsCard rows={rows} />;
+  return <DayFestivalsCard rows={[...rows, ...additionalRows]} />;
 }

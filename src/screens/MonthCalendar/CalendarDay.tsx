@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
@@ -7,57 +6,40 @@ import { Art } from '../../../libs/components/Art/Art';
 import { GRID_MAX_FONT_MULTIPLIER } from '../../../libs/components/MonthGrid/MonthGrid';
 import { Moon } from '../../../libs/components/Sky/Moon';
 import { Touchable } from '../../../libs/components/Touchable/Touchable';
-import { useCalendarNames } from '../../../libs/core/hooks/useCalendarNames';
-import { useFormatters } from '../../../libs/core/hooks/useFormatters';
-import { useCity } from '../../../libs/core/hooks/useProfile';
-import { computeDaySummary } from '../../../libs/panchang';
+import type { DayCell } from '../../../libs/core/festivals/monthCells';
 import {
   type ColorName,
   createThemedStyles,
   RADII,
 } from '../../../libs/styles';
-import type { DayMarker } from './useMonthMarkers';
-
-const PAKSHA_LENGTH = 15;
 
 interface CalendarDayProps {
-  date: string;
+  cell: DayCell;
   isToday: boolean;
   isSelected: boolean;
-  marker?: DayMarker;
+  isSouthernHemisphere: boolean;
   onSelect: (date: string) => void;
 }
 
 export const CalendarDay = memo(function CalendarDay({
-  date,
+  cell: { date, dayOfMonth, shortTithi, moonElongation, motif, label },
   isToday,
   isSelected,
-  marker,
+  isSouthernHemisphere,
   onSelect,
 }: CalendarDayProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const city = useCity();
-  const { formatDate } = useFormatters();
-  const { getFullTithiName } = useCalendarNames();
-  const { tithiIndex, paksha, moonPhase } = computeDaySummary(date, city);
-  const markerColor: ColorName | undefined = marker && 'accent';
+  const markerColor: ColorName | undefined = motif ? 'accent' : undefined;
   const color = isSelected ? 'onAccentFill' : markerColor;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={[
-        formatDate(date, 'weekdayDayMonth'),
-        getFullTithiName(tithiIndex),
-        marker?.names,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={label}
       onPress={() => onSelect(date)}
       style={[
         styles.day,
-        marker && styles.marked,
+        motif && styles.marked,
         isToday && styles.today,
         isSelected && styles.selected,
       ]}
@@ -67,16 +49,16 @@ export const CalendarDay = memo(function CalendarDay({
         color={color}
         maxFontSizeMultiplier={GRID_MAX_FONT_MULTIPLIER}
       >
-        {formatDate(date, 'day')}
+        {dayOfMonth}
       </AppText>
       <View style={styles.symbol}>
-        {marker ? (
-          <Art name={marker.motif} size={20} color={color} />
+        {motif ? (
+          <Art name={motif} size={20} color={color} />
         ) : (
           <Moon
-            elongation={moonPhase.elongation}
+            elongation={moonElongation}
             size={13}
-            isSouthernHemisphere={city.lat < 0}
+            isSouthernHemisphere={isSouthernHemisphere}
             isOnSurface={!isSelected}
           />
         )}
@@ -87,9 +69,7 @@ export const CalendarDay = memo(function CalendarDay({
         numberOfLines={1}
         maxFontSizeMultiplier={GRID_MAX_FONT_MULTIPLIER}
       >
-        {t(`panchang.shortTithi.${paksha}`, {
-          number: ((tithiIndex - 1) % PAKSHA_LENGTH) + 1,
-        })}
+        {shortTithi}
       </AppText>
     </Touchable>
   );

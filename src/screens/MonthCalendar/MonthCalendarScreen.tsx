@@ -1,6 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { Button } from '../../../libs/components/Button/Button';
@@ -12,6 +11,8 @@ import {
   getMonthEnd,
   getMonthStart,
 } from '../../../libs/core/calendar/monthWeeks';
+import { createMonthCells } from '../../../libs/core/festivals/monthCells';
+import { useTextContext } from '../../../libs/core/festivals/useTextContext';
 import { useCalendarNames } from '../../../libs/core/hooks/useCalendarNames';
 import { useToday } from '../../../libs/core/hooks/useClock';
 import { useProfile } from '../../../libs/core/hooks/useProfile';
@@ -21,24 +22,28 @@ import type { RootParams } from '../../navigation/routes';
 import { CalendarDay } from './CalendarDay';
 import { CalendarLegend } from './CalendarLegend';
 import { SelectedDaySummary } from './SelectedDaySummary';
-import { useMonthMarkers } from './useMonthMarkers';
 
 export function MonthCalendarScreen({
   navigation,
   route,
 }: NativeStackScreenProps<RootParams, 'MonthCalendar'>): ReactElement {
-  const { t } = useTranslation();
+  const context = useTextContext();
+  const { t } = context;
   const { haptics } = useServices();
   const { city, tradition } = useProfile();
-  const { getLunarMonthName } = useCalendarNames();
+  const names = useCalendarNames();
   const today = useToday();
   const selectedDate = route.params.date;
-  const markers = useMonthMarkers(selectedDate);
-  const lunarMonthNames = [
-    getMonthStart(selectedDate),
-    getMonthEnd(selectedDate),
-  ].map(date =>
-    getLunarMonthName(computeDaySummary(date, city).lunarMonth, tradition),
+  const monthStart = getMonthStart(selectedDate);
+  const cells = useMemo(
+    () => createMonthCells(monthStart, context, names),
+    [monthStart, context, names],
+  );
+  const lunarMonthNames = [monthStart, getMonthEnd(selectedDate)].map(date =>
+    names.getLunarMonthName(
+      computeDaySummary(date, city).lunarMonth,
+      tradition,
+    ),
   );
 
   const selectDate = useCallback(
@@ -85,10 +90,10 @@ export function MonthCalendarScreen({
         onMonthChange={selectDate}
         renderDay={date => (
           <CalendarDay
-            date={date}
+            cell={cells[date]}
             isToday={date === today}
             isSelected={date === selectedDate}
-            marker={markers.get(date)}
+            isSouthernHemisphere={city.lat < 0}
             onSelect={selectDate}
           />
         )}

@@ -12,6 +12,7 @@ import { describeWindow, listTimingLines } from '../festivalTexts';
 import { createTextContext } from '../textContext';
 
 const EDISON = createTextContext('en', createProfile().city, false);
+const TROMSO = createTextContext('en', createProfile('Tromso').city, false);
 
 function computeDetails(festivalId: string, date: string, context = EDISON) {
   return computeFestivalDetails({ festivalId, date }, context.city);
@@ -28,6 +29,7 @@ test.each([
   ['karva-chauth', '2027-10-18', 'Sunrise to moonrise, 7:51 PM'],
   ['ekadashi', '2027-01-18', 'Fast from sunrise, 7:18 AM'],
   ['purnima', '2027-01-22', 'Moonrise 5:27 PM'],
+  ['sharad-purnima', '2027-10-14', 'Moonrise 5:35 PM'],
   ['diwali', '2027-10-28', 'Lakshmi puja 5:59 – 8:40 PM'],
   ['holi', '2027-03-22', 'Observed 6:58 AM – 7:12 PM'],
 ])('the row of %s names its window', (festivalId, date, expected) => {
@@ -154,6 +156,65 @@ describe('the festivals of a day', () => {
       expect(() => listDayRows(date)).not.toThrow();
     },
   );
+});
+
+test('the next festival is Diwali when Naraka Chaturdashi shares its date', () => {
+  expect(findNextFestival('2027-10-27', EDISON.city).festivalId).toBe('diwali');
+});
+
+test('the fast of Hartalika Teej ends at the next sunrise', () => {
+  expect(
+    listTimingLines(computeDetails('hartalika-teej', '2027-09-02'), EDISON),
+  ).toEqual([
+    'Fast begins 6:26 AM',
+    'Parana Fri, 3 Sep, 6:27 AM',
+    'Edison, NJ · Eastern time',
+  ]);
+});
+
+test('a Purnima fast names its moonrise and no sunset', () => {
+  expect(
+    listTimingLines(computeDetails('purnima', '2027-01-22'), EDISON).join(),
+  ).not.toContain('Sunset');
+});
+
+test('a window from an early sunrise into the morning is not called a night', () => {
+  const details = computeDetails('raksha-bandhan', '2027-08-17', TROMSO);
+
+  expect(describeWindow(details, TROMSO)).toBe('Rakhi 3:53 – 9:29 AM');
+});
+
+describe('the reason for a date', () => {
+  const skippedTithi = { festivalId: 'hartalika-teej', date: '2027-09-02' };
+
+  test('places a skipped tithi on the day when it begins', () => {
+    expect(
+      describeDateReason(
+        explainFestivalDate(skippedTithi, EDISON.city),
+        EDISON,
+      ),
+    ).toContain('the day when the tithi begins');
+  });
+
+  test('has the sunrises on both sides of a skipped tithi', () => {
+    expect(explainFestivalDate(skippedTithi, EDISON.city)).toMatchObject({
+      candidates: [
+        { date: '2027-09-02', qualifies: false, isSelected: true },
+        { date: '2027-09-03', qualifies: false, isSelected: false },
+      ],
+    });
+  });
+
+  test('says what replaces a moonrise that does not occur', () => {
+    const explanation = explainFestivalDate(
+      { festivalId: 'karva-chauth', date: '2027-10-18' },
+      TROMSO.city,
+    );
+
+    expect(describeDateReason(explanation, TROMSO)).toContain(
+      'six hours before the moon is highest',
+    );
+  });
 });
 
 test('the next festival skips Pradosh Vrat', () => {

@@ -46,6 +46,17 @@ test('Holika Dahan keeps pradosh if bhadra lasts past midnight', () => {
 });
 
 describe('parana', () => {
+  test('lasts a ghati when Hari Vasara ends just before the morning does', () => {
+    const auckland = { lat: -36.85, lon: 174.76, timeZone: 'Pacific/Auckland' };
+
+    const { start, end } = computeFestivalDetails(
+      { festivalId: 'ekadashi', date: '2027-09-11' },
+      auckland,
+    ).parana;
+
+    expect(Date.parse(end) - Date.parse(start)).toBe(24 * 60_000);
+  });
+
   test('runs from the next sunrise until Dwadashi ends early in the morning', () => {
     const { sunrise, tithi } = getDay('2023-08-13');
 

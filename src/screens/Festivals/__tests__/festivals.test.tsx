@@ -28,6 +28,23 @@ function press(name: string) {
   return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
+test('a Navratri in progress shows its day instead of the days since its start', async () => {
+  const props = {
+    route: { params: { festivalId: 'sharad-navratri', date: '2027-09-30' } },
+  };
+
+  await renderWithProviders(
+    <FestivalDetailScreen
+      {...(props as ComponentProps<typeof FestivalDetailScreen>)}
+    />,
+    {
+      services: createTestServices({ time: '2027-10-01T10:00-04:00' }),
+    },
+  );
+
+  expect(screen.getByText('Today · Day 2: Brahmacharini')).toBeOnTheScreen();
+});
+
 describe('Today’s card', () => {
   test('counts the days to the next festival', async () => {
     await renderCard('2027-01-11T10:00-05:00');
@@ -36,6 +53,23 @@ describe('Today’s card', () => {
       screen.getByLabelText(
         'Next festival: Makar Sankranti, Thursday, 14 January, In 3 days',
       ),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows both festivals of a date', async () => {
+    await renderCard('2027-10-28T08:00-04:00');
+
+    expect(
+      screen.getByLabelText(/^Today’s festival: Diwali/),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Naraka Chaturdashi')).toBeOnTheScreen();
+  });
+
+  test('shows the moonrise of today’s Sankashti fast', async () => {
+    await renderCard('2027-02-23T08:00-05:00');
+
+    expect(
+      screen.getByLabelText(/^Sankashti Chaturthi, Sunrise to moonrise/),
     ).toBeOnTheScreen();
   });
 
