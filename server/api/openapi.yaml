@@ -468,7 +468,7 @@ components:
           enum: [user, assistant]
         text:
           type: string
-          description: A user text has 1 to 1,000 Unicode code points and is not blank.
+          description: A user text has 1 to 1,000 Unicode code points. The last must have a visible character.
 
     SafetyAction:
       type: string
@@ -551,16 +551,13 @@ components:
 
     DiagnosticReport:
       type: object
-      description: Holds no install ID, location or user text.
-      required: [name, message, isFatal, appVersion, platform]
+      description: Holds no install ID, location or user text, and therefore not the error's message.
+      required: [name, isFatal, appVersion, platform]
       properties:
         name:
           type: string
           description: The error's class, such as `RangeError`.
           maxLength: 100
-        message:
-          type: string
-          maxLength: 500
         stack:
           type: string
           maxLength: 8000

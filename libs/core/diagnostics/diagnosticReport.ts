@@ -26,7 +26,6 @@ export function createDiagnosticReport(
     .filter(line => STACK_FRAME_PATTERN.test(line));
   return {
     name: name.slice(0, MAX_NAME_LENGTH),
-    message: '',
     stack: frames.join('\n').slice(0, MAX_STACK_LENGTH),
     isFatal,
     appVersion: APP_VERSION,

@@ -35,7 +35,7 @@ func (s *Server) CreateDiagnosticReport(_ context.Context, request api.CreateDia
 	body := request.Body
 	appErrorCount.WithLabelValues(strconv.FormatBool(body.IsFatal)).Inc()
 	slog.Warn("app error",
-		"name", body.Name, "message", body.Message, "stack", getOptionalText(body.Stack), "isFatal", body.IsFatal,
+		"name", body.Name, "stack", getOptionalText(body.Stack), "isFatal", body.IsFatal,
 		"appVersion", body.AppVersion, "platform", body.Platform, "osVersion", getOptionalText(body.OsVersion))
 	return api.CreateDiagnosticReport204Response{}, nil
 }
