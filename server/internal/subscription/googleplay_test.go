@@ -144,6 +144,28 @@ func TestStoreIsAskedBeforeARenewingSubscriptionLosesPremium(t *testing.T) {
 	assert.Nil(t, c.client.CompleteChat(apitest.NewChatRequest(apitest.Question)).Done.RemainingMessageCount)
 }
 
+func TestCancelledSubscriptionThatWasResumedInTheStoreKeepsPremium(t *testing.T) {
+	c := startPlayCase(t)
+	c.purchase.State = "CANCELED"
+	c.submitPurchase()
+	c.publishState("ACTIVE")
+	c.setTimeSinceCheck(time.Hour)
+	c.deployment.ExecuteSQL("UPDATE purchases SET period_ends_at = now() - interval '1 second'")
+
+	assert.Nil(t, c.client.CompleteChat(apitest.NewChatRequest(apitest.Question)).Done.RemainingMessageCount)
+}
+
+func TestPurchaseThatTheStoreNoLongerServesIsExpired(t *testing.T) {
+	c := startPlayCase(t)
+	c.submitPurchase()
+	c.purchase.IsGone = true
+	c.store.PublishPurchase(c.purchase)
+
+	c.setTimeSinceCheck(time.Hour)
+
+	assert.Equal(t, api.SubscriptionStateExpired, getState(c.client))
+}
+
 func TestCancelledSubscriptionExpiresAtItsPeriodEnd(t *testing.T) {
 	c := startPlayCase(t)
 	c.purchase.State = "CANCELED"

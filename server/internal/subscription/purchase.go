@@ -46,10 +46,10 @@ func (p purchase) isStale(now time.Time) bool {
 	return hasEndedSinceCheck || now.Sub(p.CheckedAt) >= recheckInterval
 }
 
-// isRenewalDue reports whether a renewing purchase has passed its period end, so that the store has
-// probably renewed it.
+// isRenewalDue reports whether a premium purchase has passed its period end, so that the store may have
+// renewed it. A cancelled one counts too: Google Play sends no word when auto-renew is enabled again.
 func (p purchase) isRenewalDue(now time.Time) bool {
-	return (p.State == Trial || p.State == Active) && !now.Before(p.PeriodEndsAt) && p.isStale(now)
+	return p.State.IsPremium() && !now.Before(p.PeriodEndsAt) && p.isStale(now)
 }
 
 // selectSubscription prefers a purchase that gives premium, and then the one that ends last.

@@ -24,7 +24,7 @@ func (s *Service) ReconcilePurchases(ctx context.Context) error {
 	duePurchases := gorm.G[purchase](s.db).
 		Where("NOT is_replaced AND period_ends_at > ?", now.Add(-recoveryPeriod)).
 		Where("needs_acknowledgement OR checked_at < ? OR (state IN ? AND period_ends_at <= ?)",
-			now.Add(-reconciliationInterval), []State{Trial, Active}, now)
+			now.Add(-reconciliationInterval), []State{Trial, Active, Cancelled}, now)
 
 	failureCount := 0
 	var lastFailure error

@@ -31,6 +31,9 @@ const (
 // tokenPattern admits no character that has a meaning in a URL.
 var tokenPattern = regexp.MustCompile(`^[\w-][\w.-]*$`)
 
+// errTokenGone is HTTP 410: the purchase ended long ago, or its Google account was deleted.
+var errTokenGone = fmt.Errorf("%w: the purchase token is no longer valid", subscription.ErrInvalidReceipt)
+
 type serviceAccount struct {
 	ClientEmail  string `json:"client_email"`
 	PrivateKeyID string `json:"private_key_id"`
@@ -82,9 +85,14 @@ func (v *Verifier) VerifyReceipt(ctx context.Context, purchaseToken string) (sub
 	return snapshot, err
 }
 
-// RefreshSnapshot implements subscription.Verifier.
+// RefreshSnapshot reports a purchase that Google Play no longer serves as expired.
 func (v *Verifier) RefreshSnapshot(ctx context.Context, known subscription.Snapshot) (subscription.Snapshot, error) {
-	return v.VerifyReceipt(ctx, known.PurchaseKey)
+	snapshot, err := v.VerifyReceipt(ctx, known.PurchaseKey)
+	if errors.Is(err, errTokenGone) {
+		known.State, known.NeedsAcknowledgement, known.ObservedAt = subscription.Expired, false, time.Now()
+		return known, nil
+	}
+	return snapshot, err
 }
 
 // AcknowledgePurchase stops Google Play from refunding the purchase after three days.
@@ -110,7 +118,9 @@ func (v *Verifier) callAPI(ctx context.Context, method, path string, body io.Rea
 	switch response.StatusCode {
 	case http.StatusOK, http.StatusNoContent:
 		return io.ReadAll(io.LimitReader(response.Body, maxResponseSize))
-	case http.StatusBadRequest, http.StatusNotFound, http.StatusGone:
+	case http.StatusGone:
+		return nil, errTokenGone
+	case http.StatusBadRequest, http.StatusNotFound:
 		return nil, fmt.Errorf("%w: Google Play answered HTTP %d", subscription.ErrInvalidReceipt, response.StatusCode)
 	default:
 		return nil, fmt.Errorf("call Google Play: HTTP %d", response.StatusCode)

@@ -22,6 +22,9 @@ const (
 	rsaKeySize  = 2048
 )
 
+// generateSharedAccountKey runs once for all tests, because RSA key generation is slow.
+var generateSharedAccountKey = sync.OnceValues(func() (*rsa.PrivateKey, error) { return rsa.GenerateKey(rand.Reader, rsaKeySize) })
+
 // PlayPurchase is the state of a purchase in the mock. Change its fields to describe a case.
 type PlayPurchase struct {
 	Token string
@@ -31,6 +34,8 @@ type PlayPurchase struct {
 	ExpiryTime  time.Time
 	IsFreeTrial bool
 	LinkedToken string
+	// IsGone makes the API answer 410, as it does once the Google account is deleted.
+	IsGone bool
 }
 
 // NewPlayPurchase returns an active purchase that ends in 30 days.
@@ -55,7 +60,7 @@ type GooglePlay struct {
 // StartGooglePlay runs the mock on a loopback port until the test ends.
 func StartGooglePlay(t testing.TB) *GooglePlay {
 	t.Helper()
-	accountKey, err := rsa.GenerateKey(rand.Reader, rsaKeySize)
+	accountKey, err := generateSharedAccountKey()
 	require.NoError(t, err)
 	store := &GooglePlay{accountKey: accountKey}
 
@@ -150,6 +155,8 @@ func (s *GooglePlay) findPurchase(writer http.ResponseWriter, request *http.Requ
 		writer.WriteHeader(http.StatusUnauthorized)
 	case !isKnown:
 		writer.WriteHeader(http.StatusBadRequest)
+	case purchase.(PlayPurchase).IsGone:
+		writer.WriteHeader(http.StatusGone)
 	default:
 		return purchase.(PlayPurchase), true
 	}
