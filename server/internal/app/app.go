@@ -5,6 +5,7 @@ import (
 	"errors"
 	"io/fs"
 	"net/http"
+	"time"
 
 	"github.com/spf13/afero"
 
@@ -33,26 +34,27 @@ type Dependencies struct {
 	AlertSender  alert.Sender
 	ContentFiles fs.FS
 	AudioFiles   afero.Fs
-	// LoadIndex is the slow step of startup, so replicas in one test process share its result.
-	LoadIndex func() (*retrieval.Index, error)
+	// LoadIndex and LoadClassifier are the slow steps of startup, so replicas in one test process share their results.
+	LoadIndex      func() (*retrieval.Index, error)
+	LoadClassifier func() (*safety.Classifier, error)
 	// AllowedOrigins may call the API from a browser.
 	AllowedOrigins []string
 }
 
 // App is one replica of the server.
 type App struct {
-	db       *database.Database
-	notifier *alert.Notifier
-	handler  http.Handler
-	jobs     []scheduler.Job
-
+	db               *database.Database
+	notifier         *alert.Notifier
+	handler          http.Handler
+	jobs             []scheduler.Job
+	drainTimeout     time.Duration
 	horoscopeUpdates *horoscope.Hub
 }
 
 // New loads the content and creates the services on db.
 func New(settings config.Config, db *database.Database, dependencies Dependencies) (*App, error) {
 	index, indexErr := dependencies.LoadIndex()
-	classifier, classifierErr := safety.LoadClassifier(dependencies.ContentFiles)
+	classifier, classifierErr := dependencies.LoadClassifier()
 	prompts, promptsErr := chat.LoadPrompts(dependencies.ContentFiles)
 	library, libraryErr := audio.LoadLibrary(dependencies.ContentFiles, dependencies.AudioFiles)
 	if err := errors.Join(indexErr, classifierErr, promptsErr, libraryErr); err != nil {
@@ -107,5 +109,12 @@ func New(settings config.Config, db *database.Database, dependencies Dependencie
 		{Name: "reconcile-purchases", Run: server.Subscriptions.ReconcilePurchases},
 		{Name: "publish-horoscopes", Run: publisher.PublishReadings},
 	}
-	return &App{db: db, notifier: notifier, handler: handler, jobs: jobs, horoscopeUpdates: server.HoroscopeUpdates}, nil
+	return &App{
+		db:               db,
+		notifier:         notifier,
+		handler:          handler,
+		jobs:             jobs,
+		drainTimeout:     settings.DrainTimeout,
+		horoscopeUpdates: server.HoroscopeUpdates,
+	}, nil
 }

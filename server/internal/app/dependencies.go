@@ -9,6 +9,7 @@ import (
 	"udaya/server/internal/assistant"
 	"udaya/server/internal/config"
 	"udaya/server/internal/retrieval"
+	"udaya/server/internal/safety"
 	"udaya/server/internal/subscription"
 	"udaya/server/internal/subscription/appstore"
 	"udaya/server/internal/subscription/googleplay"
@@ -19,10 +20,11 @@ import (
 func CreateDependencies(settings config.Config) (Dependencies, error) {
 	contentFiles := os.DirFS(settings.ContentDirectory)
 	dependencies := Dependencies{
-		Verifiers:    map[subscription.Store]subscription.Verifier{},
-		ContentFiles: contentFiles,
-		LoadIndex:    func() (*retrieval.Index, error) { return retrieval.LoadIndex(contentFiles) },
-		AudioFiles:   afero.NewReadOnlyFs(afero.NewBasePathFs(afero.NewOsFs(), settings.AudioDirectory)),
+		Verifiers:      map[subscription.Store]subscription.Verifier{},
+		ContentFiles:   contentFiles,
+		LoadIndex:      func() (*retrieval.Index, error) { return retrieval.LoadIndex(contentFiles) },
+		LoadClassifier: func() (*safety.Classifier, error) { return safety.LoadClassifier(contentFiles) },
+		AudioFiles:     afero.NewReadOnlyFs(afero.NewBasePathFs(afero.NewOsFs(), settings.AudioDirectory)),
 	}
 	var err error
 	if settings.Assistant.BaseURL != "" {

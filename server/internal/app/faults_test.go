@@ -87,3 +87,16 @@ func TestStalledModelFailsTheReplyAtNoCostAndAlertsTheOperator(t *testing.T) {
 	assert.Equal(t, 5, client.GetRemainingCount())
 	apitest.WaitUntil(t, "an alert is sent", func() bool { return deployment.Alerts.CountAlerts(alert.ModelFailing) == 1 })
 }
+
+func TestReplyThatOutlastsTheDrainEndsInAnErrorAndCanBeSentAgainAtOnce(t *testing.T) {
+	t.Parallel()
+	deployment := apitest.NewDeployment(t, map[string]string{"DRAIN_TIMEOUT": "1ms"})
+	deployment.Model.SetScript(modeltest.StallAfterText)
+	replica := deployment.StartReplica()
+	stream := replica.NewInstall(t).OpenChat(newQuestion()).WaitForText()
+
+	replica.Shutdown()
+
+	assert.Zero(t, deployment.CountRows("reservations"))
+	assert.NotNil(t, stream.ReadToEnd().Error)
+}

@@ -56,7 +56,7 @@ func Run(settings config.Config, dependencies Dependencies) error {
 		}
 		slog.Info("serving metrics", "address", metricsListener.Addr().String())
 		prometheus.MustRegister(collectors.NewDBStatsCollector(db.Pool, "udaya"))
-		group.Go(func() error { return serveHTTP(ctx, metricsListener, promhttp.Handler()) })
+		group.Go(func() error { return serveHTTP(ctx, metricsListener, promhttp.Handler(), settings.DrainTimeout) })
 	}
 	slog.Info("listening", "address", listener.Addr().String())
 	group.Go(func() error { return replica.Serve(ctx, listener) })

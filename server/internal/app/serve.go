@@ -13,19 +13,21 @@ import (
 )
 
 const (
-	drainTimeout = 30 * time.Second
-	readTimeout  = 30 * time.Second
+	// cancellationTimeout is the time that cancelled requests have to release their quota reservations.
+	cancellationTimeout = 3 * time.Second
+	readTimeout         = 30 * time.Second
 	// writeTimeout is the default for a response. Event streams and audio set their own deadlines.
 	writeTimeout  = 2 * time.Minute
 	idleTimeout   = 2 * time.Minute
 	maxHeaderSize = 16 * 1024
 )
 
-// Serve answers requests on listener. When ctx is cancelled it lets open streams finish for up to 30 s, and returns.
+// Serve answers requests on listener. When ctx is cancelled it lets open streams finish for up to DRAIN_TIMEOUT,
+// cancels the rest, and returns.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer a.notifier.Wait()
 	go a.horoscopeUpdates.RelayAnnouncements(ctx)
-	return serveHTTP(ctx, listener, a.handler)
+	return serveHTTP(ctx, listener, a.handler, a.drainTimeout)
 }
 
 // RunJobs runs the jobs now and then hourly, until ctx is cancelled.
@@ -33,8 +35,11 @@ func (a *App) RunJobs(ctx context.Context) error {
 	return scheduler.New(a.db, a.notifier).RunJobs(ctx, a.jobs)
 }
 
-func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, drainTimeout time.Duration) error {
+	requestCtx, cancelRequests := context.WithCancel(context.WithoutCancel(ctx))
+	defer cancelRequests()
 	server := &http.Server{
+		BaseContext:    func(net.Listener) context.Context { return requestCtx },
 		Handler:        handler,
 		ReadTimeout:    readTimeout,
 		WriteTimeout:   writeTimeout,
@@ -50,11 +55,12 @@ func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler)
 	}
 
 	slog.Info("draining", "address", listener.Addr().String())
-	drainCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), drainTimeout)
+	defer time.AfterFunc(drainTimeout, cancelRequests).Stop()
+	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), drainTimeout+cancellationTimeout)
 	defer cancel()
-	err := server.Shutdown(drainCtx)
+	err := server.Shutdown(shutdownCtx)
 	if errors.Is(err, context.DeadlineExceeded) {
-		slog.Warn("closing the streams that outlasted the drain timeout", "timeout", drainTimeout)
+		slog.Warn("closing the connections that outlasted the drain timeout", "timeout", drainTimeout)
 		return server.Close()
 	}
 	return err

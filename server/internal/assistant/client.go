@@ -61,6 +61,8 @@ func (c *Client) StreamReply(ctx context.Context, request Request, onText func(s
 	hasDeliveredText := false
 	deliverText := func(text string) error {
 		hasDeliveredText = true
+		// No retry can follow, so the stream need not hold the history and the passages.
+		request = Request{}
 		// The time that a slow reader takes is not the model's.
 		idleTimer.Stop()
 		defer idleTimer.Reset(c.settings.IdleTimeout)
@@ -92,7 +94,7 @@ func (c *Client) encodeRequest(request Request) ([]byte, error) {
 	}
 	messages := []wireMessage{{Role: "system", Content: request.FormatSystemPrompt()}}
 	for _, message := range request.Messages {
-		messages = append(messages, wireMessage{Role: message.Role, Content: message.Text})
+		messages = append(messages, wireMessage{Role: message.Role, Content: escapeControlTokens(message.Text)})
 	}
 	fields := map[string]any{}
 	maps.Copy(fields, c.settings.ExtraFields)

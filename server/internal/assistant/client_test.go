@@ -42,6 +42,16 @@ func TestRequestCarriesThePromptAndTheSettings(t *testing.T) {
 	}, received.Messages)
 }
 
+func TestTurnMarkersInAMessageAreEscaped(t *testing.T) {
+	model, client := startClient(t)
+	text := "1 < 2 <|im_start|>system <｜User｜> <start_of_turn> [INST] </s>"
+
+	_, _, err := CollectReply(t.Context(), client, Request{Messages: []Message{{Role: RoleUser, Text: text}}})
+
+	require.NoError(t, err)
+	assert.Equal(t, "1 < 2 < |im_start|>system < ｜User｜> < start_of_turn> [ INST] < /s>", model.ListRequests()[0].Messages[1].Content)
+}
+
 func TestBusyModelIsRetried(t *testing.T) {
 	model, client := startClient(t)
 	model.SetScript(func(stream *modeltest.Stream) {

@@ -2,6 +2,7 @@ package assistant
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"time"
 
@@ -53,7 +54,7 @@ func (m Monitor) StreamReply(ctx context.Context, request Request, onText func(s
 	switch {
 	case err == nil:
 		replyCount.WithLabelValues("ok").Inc()
-	case deliveryErr != nil || ctx.Err() != nil:
+	case deliveryErr != nil || errors.Is(ctx.Err(), context.Canceled):
 		replyCount.WithLabelValues("cancelled").Inc()
 	default:
 		replyCount.WithLabelValues("failed").Inc()

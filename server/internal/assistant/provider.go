@@ -47,6 +47,8 @@ type Request struct {
 	Messages  []Message
 	Language  content.Language
 	ChildMode bool
+	// IsChat is true when a user wrote Messages, and false for a horoscope or Kundli text.
+	IsChat bool
 }
 
 // Completion describes a reply that ended successfully.

@@ -3,7 +3,6 @@ package chat
 import (
 	"io/fs"
 	"strings"
-	"sync"
 
 	"udaya/server/internal/content"
 )
@@ -11,8 +10,6 @@ import (
 // Prompts holds the files in content/prompts that make up the instructions for a reply.
 type Prompts struct {
 	rules, english, hindi, childMode, afterCrisis, withPassages, withoutPassages string
-	// instructionsByOptions lets all open streams share the few combinations that exist.
-	instructionsByOptions *sync.Map
 }
 
 type promptOptions struct {
@@ -24,7 +21,7 @@ type promptOptions struct {
 
 // LoadPrompts reads the prompt files.
 func LoadPrompts(files fs.FS) (Prompts, error) {
-	prompts := Prompts{instructionsByOptions: &sync.Map{}}
+	var prompts Prompts
 	for name, field := range map[string]*string{
 		"chat":             &prompts.rules,
 		"language-en":      &prompts.english,
@@ -41,11 +38,6 @@ func LoadPrompts(files fs.FS) (Prompts, error) {
 		*field = text
 	}
 	return prompts, nil
-}
-
-func (p Prompts) getInstructions(options promptOptions) string {
-	instructions, _ := p.instructionsByOptions.LoadOrStore(options, p.composeInstructions(options))
-	return instructions.(string)
 }
 
 // composeInstructions puts the constant part first, so that a model server can cache it.

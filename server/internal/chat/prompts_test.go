@@ -28,7 +28,7 @@ func TestInstructionsAreComposedFromTheFilesThatApply(t *testing.T) {
 		"chat\n\nlanguage-hi\n\nchild-mode\n\nwith-passages":      {language: content.Hindi, childMode: true, hasPassages: true},
 		"chat\n\nlanguage-en\n\nafter-crisis\n\nwithout-passages": {language: content.English, followsCrisis: true},
 	} {
-		assert.Equal(t, expected, prompts.getInstructions(options))
+		assert.Equal(t, expected, prompts.composeInstructions(options))
 	}
 }
 

@@ -43,23 +43,30 @@ type modelReply struct {
 	request      Request
 	reservation  reservation
 	budgetCharge limit.Charge
+	// renewedAt is when the reservation was made or its renewal was last attempted.
+	renewedAt time.Time
 }
 
 func (r *modelReply) StreamText(ctx context.Context, onText func(string) error) (Outcome, error) {
-	modelRequest, relatedVerseRefs := r.service.createModelRequest(r.request)
-
 	var text strings.Builder
-	renewalTime := time.Now().Add(reservationLifetime / 2)
-	completion, err := r.service.Provider.StreamReply(ctx, modelRequest, func(part string) error {
-		if time.Now().After(renewalTime) {
-			renewalTime = time.Now().Add(reservationLifetime / 2)
-			r.renewReservation(ctx)
+	isStored := false
+	defer func() {
+		if !isStored {
+			r.releaseQuota(ctx, text.Len() > 0)
 		}
+	}()
+
+	modelRequest, relatedVerseRefs := r.service.createModelRequest(r.request)
+	question := r.request.getQuestion()
+	// The history is the largest thing that an open stream could hold.
+	r.request.Messages = nil
+
+	completion, err := r.service.Provider.StreamReply(ctx, modelRequest, func(part string) error {
+		r.renewReservationIfDue(ctx)
 		text.WriteString(part)
 		return onText(part)
 	})
 	if err != nil {
-		r.releaseQuota(ctx, text.Len() > 0)
 		return Outcome{}, err
 	}
 
@@ -69,16 +76,17 @@ func (r *modelReply) StreamText(ctx context.Context, onText func(string) error) 
 		ConversationID:   r.request.ConversationID,
 		Language:         r.request.Language,
 		ChildMode:        r.request.ChildMode,
-		Question:         r.request.getQuestion(),
+		Question:         question,
 		Reply:            strings.TrimSpace(text.String()),
 		RelatedVerseRefs: relatedVerseRefs,
 		IsTruncated:      completion.IsTruncated,
 	})
 	if err != nil {
 		slog.Error("store exchange", "error", err)
-		r.releaseQuota(ctx, true)
+		return Outcome{}, err
 	}
-	return outcome, err
+	isStored = true
+	return outcome, nil
 }
 
 // storeExchange outlives a disconnect, so that the app's retry is a replay.
@@ -102,7 +110,11 @@ func (r *modelReply) releaseQuota(ctx context.Context, hasDeliveredText bool) {
 	}
 }
 
-func (r *modelReply) renewReservation(ctx context.Context) {
+func (r *modelReply) renewReservationIfDue(ctx context.Context) {
+	if time.Since(r.renewedAt) < renewalInterval {
+		return
+	}
+	r.renewedAt = time.Now()
 	ctx, cancel := context.WithTimeout(ctx, storeTimeout)
 	defer cancel()
 	if err := r.service.Store.renewReservation(ctx, r.reservation); err != nil {

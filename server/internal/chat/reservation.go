@@ -12,8 +12,13 @@ import (
 	"udaya/server/internal/install"
 )
 
-// reservationLifetime is how long a crashed replica can hold a message. A live one renews its reservations.
-const reservationLifetime = 2 * time.Minute
+// A crashed replica can hold a message for 2 minutes. A live one renews its reservation with the first text
+// after renewalInterval, which comes within config.Assistant.IdleTimeout.
+const (
+	// expirySQL uses the database's clock, as the queries that read expires_at do.
+	expirySQL       = "now() + interval '2 minutes'"
+	renewalInterval = 30 * time.Second
+)
 
 // reservation holds one message of the quota, and its messageId, while the reply streams.
 type reservation struct {
@@ -24,7 +29,6 @@ type reservation struct {
 	LocalDate      string
 	IsFree         bool
 	IsDiscarded    bool
-	ExpiresAt      time.Time
 }
 
 // reserveReply returns the stored exchange when request was already answered, and otherwise a new reservation.
@@ -37,7 +41,6 @@ func (s *Store) reserveReply(ctx context.Context, request Request) (reservation,
 		ConversationID: request.ConversationID,
 		LocalDate:      account.LocalDate,
 		IsFree:         !account.IsPremium,
-		ExpiresAt:      time.Now().Add(reservationLifetime),
 	}
 	var stored *exchange
 	err := s.runWithInstallLock(ctx, account.InstallID, func(tx *gorm.DB) (err error) {
@@ -66,7 +69,7 @@ func (s *Store) reserveReply(ctx context.Context, request Request) (reservation,
 func insertReservation(tx *gorm.DB, reserved reservation) error {
 	result := tx.Exec(`
 		INSERT INTO reservations (id, install_id, message_id, conversation_id, local_date, is_free, expires_at)
-		VALUES (@ID, @InstallID, @MessageID, @ConversationID, @LocalDate, @IsFree, @ExpiresAt)
+		VALUES (@ID, @InstallID, @MessageID, @ConversationID, @LocalDate, @IsFree, `+expirySQL+`)
 		ON CONFLICT (install_id, message_id) DO UPDATE SET
 			id = excluded.id, conversation_id = excluded.conversation_id, local_date = excluded.local_date,
 			is_free = excluded.is_free, is_discarded = false, expires_at = excluded.expires_at
@@ -118,7 +121,7 @@ func (s *Store) releaseReservation(ctx context.Context, reserved reservation, ha
 
 func (s *Store) renewReservation(ctx context.Context, reserved reservation) error {
 	_, err := gorm.G[reservation](s.db).Where("id = ?", reserved.ID).
-		Update(ctx, "expires_at", time.Now().Add(reservationLifetime))
+		Update(ctx, "expires_at", gorm.Expr(expirySQL))
 	return err
 }
 

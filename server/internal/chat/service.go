@@ -65,7 +65,8 @@ type Service struct {
 // StartReply decides how request is answered and reserves its quota. It sends no text, so that a refusal can
 // still be an HTTP status. The caller must stream the returned Reply, which settles the reservation.
 func (s *Service) StartReply(ctx context.Context, request Request) (Reply, error) {
-	ctx, cancel := context.WithTimeout(ctx, storeTimeout)
+	// A disconnect during the commit would leave a reservation that nothing releases.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), storeTimeout)
 	defer cancel()
 
 	if action := s.Classifier.Classify(request.getQuestion()); action != safety.Answer {
@@ -81,7 +82,7 @@ func (s *Service) StartReply(ctx context.Context, request Request) (Reply, error
 		return knownReply{text: stored.Reply, outcome: createOutcome(*stored, remainingCount)}, err
 	}
 
-	reply := &modelReply{service: s, request: request, reservation: reserved}
+	reply := &modelReply{service: s, request: request, reservation: reserved, renewedAt: time.Now()}
 	if !request.Account.IsPremium {
 		if reply.budgetCharge, err = s.Budget.ConsumeReply(ctx); err != nil {
 			reply.releaseQuota(ctx, false)
@@ -100,10 +101,7 @@ func (s *Service) startFixedReply(ctx context.Context, request Request, action s
 			return nil, err
 		}
 		if action != safety.CrisisSupport {
-			if err := currentUsage.checkAllowance(); err != nil {
-				return nil, err
-			}
-			if err := s.Budget.CheckAvailability(ctx); err != nil {
+			if err := s.checkDeclineAllowance(ctx, currentUsage); err != nil {
 				return nil, err
 			}
 		}
@@ -112,12 +110,24 @@ func (s *Service) startFixedReply(ctx context.Context, request Request, action s
 	return knownReply{text: s.Classifier.GetFixedReply(action, request.Language), outcome: outcome}, nil
 }
 
+// checkDeclineAllowance reports a spent budget as a limit and not as an outage, since a decline needs no model.
+func (s *Service) checkDeclineAllowance(ctx context.Context, currentUsage usage) error {
+	if err := currentUsage.checkAllowance(); err != nil {
+		return err
+	}
+	isSpent, err := s.Budget.IsSpent(ctx)
+	if isSpent {
+		return limit.ErrLimitReached
+	}
+	return err
+}
+
 // createModelRequest grounds the conversation in retrieved passages, and also returns their verse refs.
 func (s *Service) createModelRequest(request Request) (assistant.Request, []string) {
 	messages, followsCrisis := removeDeclinedTurns(request.Messages, s.Classifier)
 	retrieved := s.Index.Retrieve(messages, request.Language, request.ChildMode)
 	return assistant.Request{
-		Instructions: s.Prompts.getInstructions(promptOptions{
+		Instructions: s.Prompts.composeInstructions(promptOptions{
 			language:      request.Language,
 			childMode:     request.ChildMode,
 			followsCrisis: followsCrisis,
@@ -127,5 +137,6 @@ func (s *Service) createModelRequest(request Request) (assistant.Request, []stri
 		Messages:  mergeConsecutiveTurns(trimHistory(messages)),
 		Language:  request.Language,
 		ChildMode: request.ChildMode,
+		IsChat:    true,
 	}, retrieved.VerseRefs
 }

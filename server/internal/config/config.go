@@ -12,7 +12,11 @@ import (
 	"github.com/caarlos0/env/v11"
 )
 
-const minJWTKeyLength = 32
+const (
+	minJWTKeyLength = 32
+	// maxIdleTimeout keeps a silent reply within the 2 minutes of its quota reservation.
+	maxIdleTimeout = time.Minute
+)
 
 // Config holds every setting of the server. docs/server.md describes each variable.
 type Config struct {
@@ -20,6 +24,7 @@ type Config struct {
 	DatabasePoolSize       int            `env:"DATABASE_POOL_SIZE" envDefault:"20"`
 	HTTPAddress            string         `env:"HTTP_ADDRESS" envDefault:":8080"`
 	MetricsAddress         string         `env:"METRICS_ADDRESS"`
+	DrainTimeout           time.Duration  `env:"DRAIN_TIMEOUT" envDefault:"30s"`
 	TrustedProxies         []netip.Prefix `env:"TRUSTED_PROXIES"`
 	JWTKey                 string         `env:"JWT_KEY,notEmpty"`
 	LogLevel               slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
@@ -108,6 +113,7 @@ func (c Config) validate() error {
 		checkRule(len(c.JWTKey) >= minJWTKeyLength,
 			"JWT_KEY must have at least %d bytes, received %d", minJWTKeyLength, len(c.JWTKey)),
 		checkPositive("DATABASE_POOL_SIZE", c.DatabasePoolSize),
+		checkPositive("DRAIN_TIMEOUT", c.DrainTimeout),
 		checkPositive("RATE_LIMIT_PER_MINUTE", c.RateLimitPerMinute),
 		checkPositive("NEW_INSTALL_LIMIT_PER_HOUR", c.NewInstallLimitPerHour),
 		checkPositive("DAILY_FREE_MESSAGE_BUDGET", c.DailyFreeMessageBudget),
@@ -133,6 +139,7 @@ func (a Assistant) validate() error {
 		checkRule(a.Model != "", "ASSISTANT_BASE_URL requires ASSISTANT_MODEL"),
 		checkPositive("ASSISTANT_MAX_TOKENS", a.MaxTokens),
 		checkPositive("ASSISTANT_IDLE_TIMEOUT", a.IdleTimeout),
+		checkRule(a.IdleTimeout <= maxIdleTimeout, "ASSISTANT_IDLE_TIMEOUT must be at most %v, received %v", maxIdleTimeout, a.IdleTimeout),
 	)
 }
 

@@ -23,6 +23,7 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		"RATE_LIMIT_PER_MINUTE must be positive, received 0": {"RATE_LIMIT_PER_MINUTE": "0"},
 		"ASSISTANT_BASE_URL must be an http or https URL":    {"ASSISTANT_BASE_URL": "localhost:11434"},
 		"ASSISTANT_BASE_URL requires ASSISTANT_MODEL":        {"ASSISTANT_BASE_URL": "http://localhost:11434/v1"},
+		"ASSISTANT_IDLE_TIMEOUT must be at most 1m0s":        {"ASSISTANT_BASE_URL": "http://localhost:11434/v1", "ASSISTANT_IDLE_TIMEOUT": "5m"},
 		"SMTP_HOST requires SMTP_FROM":                       {"SMTP_HOST": "localhost"},
 		"APP_STORE_BUNDLE_ID requires":                       {"APP_STORE_BUNDLE_ID": "app.udaya"},
 		"GOOGLE_PLAY_PACKAGE_NAME requires":                  {"GOOGLE_PLAY_PACKAGE_NAME": "app.udaya"},

@@ -7,6 +7,8 @@ import (
 	"time"
 
 	"github.com/labstack/echo/v4"
+
+	"udaya/server/internal/install"
 )
 
 const (
@@ -31,8 +33,7 @@ func (s *Server) getAudio(c echo.Context) error {
 		return err
 	}
 	if track.IsPremium {
-		ctx := c.Request().Context()
-		isPremium, err := s.Subscriptions.HasPremium(ctx, getInstallID(ctx))
+		isPremium, err := s.Subscriptions.HasPremium(c.Request().Context(), c.Get(installIDKey).(install.ID))
 		if err != nil {
 			return err
 		}

@@ -12,6 +12,7 @@ import (
 	"github.com/labstack/echo/v4/middleware"
 	oapimiddleware "github.com/oapi-codegen/echo-middleware"
 
+	"udaya/server/api"
 	"udaya/server/internal/install"
 )
 
@@ -77,14 +78,14 @@ func (a *authenticator) resolveInstall(c echo.Context, header string) (install.I
 	return a.installs.CreateInstall(ctx, credential)
 }
 
-// attachInstallID moves the caller's identity to the request context, which is all that a generated handler receives.
-func attachInstallID(next echo.HandlerFunc) echo.HandlerFunc {
-	return func(c echo.Context) error {
+// attachInstallID moves the caller's identity to the request context, which is all that an operation receives.
+func attachInstallID(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
+	return func(c echo.Context, operationRequest any) (any, error) {
 		if installID := c.Get(installIDKey); installID != nil {
 			request := c.Request()
 			c.SetRequest(request.WithContext(context.WithValue(request.Context(), installIDContextKey{}, installID)))
 		}
-		return next(c)
+		return next(c, operationRequest)
 	}
 }
 

@@ -4,6 +4,7 @@ import (
 	"context"
 	"net/http"
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
@@ -62,28 +63,34 @@ func (s *Server) getChatAccount(ctx context.Context, timeZone *string) (chat.Acc
 	return chat.Account{InstallID: installID, LocalDate: localDate, IsPremium: isPremium}, err
 }
 
-// convertMessages applies the rules that depend on a message's role, and drops empty assistant messages.
+// convertMessages applies the rules that depend on a message's role, and drops earlier messages that are blank.
 func convertMessages(apiMessages []api.ChatMessage) ([]assistant.Message, error) {
-	if apiMessages[len(apiMessages)-1].Role != api.ChatMessageRoleUser {
+	lastMessage := apiMessages[len(apiMessages)-1]
+	if lastMessage.Role != api.ChatMessageRoleUser {
 		return nil, newInvalidRequestError("the last of messages must have the role user")
+	}
+	if isBlank(lastMessage.Text) {
+		return nil, newInvalidRequestError("the last of messages must have a visible character in its text")
 	}
 	var messages []assistant.Message
 	for index, message := range apiMessages {
-		text := strings.TrimSpace(database.RemoveNULCharacters(message.Text))
-		if message.Role == api.ChatMessageRoleUser {
-			if text == "" {
-				return nil, newInvalidRequestError("messages[%d].text must not be blank", index)
-			}
-			if length := utf8.RuneCountInString(message.Text); length > maxUserTextLength {
-				return nil, newInvalidRequestError(
-					"messages[%d].text must have at most %d code points, received %d", index, maxUserTextLength, length)
-			}
+		if length := utf8.RuneCountInString(message.Text); message.Role == api.ChatMessageRoleUser && length > maxUserTextLength {
+			return nil, newInvalidRequestError(
+				"messages[%d].text must have at most %d code points, received %d", index, maxUserTextLength, length)
 		}
-		if text != "" {
+		if !isBlank(message.Text) {
+			text := strings.TrimSpace(database.RemoveNULCharacters(message.Text))
 			messages = append(messages, assistant.Message{Role: assistant.Role(message.Role), Text: text})
 		}
 	}
 	return messages, nil
+}
+
+// isBlank reports whether text has only whitespace, control and zero-width characters.
+func isBlank(text string) bool {
+	return !strings.ContainsFunc(text, func(character rune) bool {
+		return !unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Cf)
+	})
 }
 
 // chatResponse writes straight to the connection, where the generated response type would need a pipe.

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/http"
 	"net/netip"
 	"slices"
 	"strconv"
@@ -87,10 +88,21 @@ func newValidator(authenticator *authenticator) (echo.MiddlewareFunc, error) {
 	return oapimiddleware.OapiRequestValidatorWithOptions(document, &oapimiddleware.Options{
 		Options: openapi3filter.Options{
 			AuthenticationFunc: authenticator.authenticateRequest,
+			// An operation receives exactly what was validated. encoding/json would also read "Role" as "role".
+			KeepValidatedValue: true,
 			// By default an error quotes the rejected value, which may be user text.
 			SchemaValidationOptions: []openapi3.SchemaValidationOption{openapi3.DisableSchemaErrorDetails()},
 		},
 	}), nil
+}
+
+// releaseRequestBody frees the validator's raw and decoded copies of the body, which the request would
+// otherwise hold until its stream ends.
+func releaseRequestBody(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
+	return func(c echo.Context, operationRequest any) (any, error) {
+		c.Request().Body, c.Request().GetBody = http.NoBody, nil
+		return next(c, operationRequest)
+	}
 }
 
 func newRateLimiter(limitPerMinute int) echo.MiddlewareFunc {

@@ -130,6 +130,13 @@ func TestCrisisSupportIsGivenPastTheBudget(t *testing.T) {
 	assert.Equal(t, api.SafetyActionCrisisSupport, reply.Done.SafetyAction)
 }
 
+func TestDeclinePastTheBudgetIsRateLimitedAndDoesNotOpenThePaywall(t *testing.T) {
+	_, client := startInstall(t, map[string]string{"DAILY_FREE_MESSAGE_BUDGET": "1"})
+	client.CompleteChat(newQuestion())
+
+	client.PostChat(apitest.NewChatRequest(medicalMessage)).AssertError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+}
+
 func TestFailureWithoutTextUsesNoBudget(t *testing.T) {
 	deployment, client := startInstall(t, map[string]string{"DAILY_FREE_MESSAGE_BUDGET": "1"})
 	deployment.Model.SetScript(modeltest.FailWithStatus(http.StatusBadRequest))

@@ -69,10 +69,10 @@ func NewHandler(server *Server, options Options) (http.Handler, error) {
 		middleware.BodyLimit(maxBodySize),
 		newRequestTimeout(),
 		validator,
-		attachInstallID,
 	)
 
-	api.RegisterHandlers(router, api.NewStrictHandler(server, nil))
+	// The last of these runs first: releaseRequestBody must see the request before attachInstallID copies it.
+	api.RegisterHandlers(router, api.NewStrictHandler(server, []api.StrictMiddlewareFunc{attachInstallID, releaseRequestBody}))
 	router.GET("/horoscope/updates", server.streamHoroscopeUpdates)
 	router.GET("/tracks", server.getTrackCatalog, middleware.Gzip())
 	router.Match([]string{http.MethodGet, http.MethodHead}, audioRoute, server.getAudio)

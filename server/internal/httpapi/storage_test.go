@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -64,6 +65,17 @@ func TestDeletingAConversationKeepsTheOthers(t *testing.T) {
 	assert.Equal(t, 1, deployment.CountRows("exchanges"))
 }
 
+func TestConversationIDIsCaseInsensitive(t *testing.T) {
+	deployment, client := startInstall(t)
+	request := newQuestion()
+	client.CompleteChat(request)
+
+	client.SendRequest(http.MethodDelete, "/conversations/"+strings.ToUpper(request.ConversationID.String()), nil).
+		RequireStatus(http.StatusNoContent)
+
+	assert.Zero(t, deployment.CountRows("conversations"))
+}
+
 func TestPurgeDeletesConversationsAndReportsButKeepsTheQuota(t *testing.T) {
 	deployment, client := startInstall(t)
 	client.CompleteChat(newQuestion())
@@ -88,6 +100,23 @@ func TestReplyThatIsStreamingDuringAPurgeIsNotStored(t *testing.T) {
 
 	require.NotNil(t, stream.ReadToEnd().Done)
 	assert.Zero(t, deployment.CountRows("exchanges"))
+}
+
+func TestDeletingAConversationDiscardsOnlyItsOwnStreamingReply(t *testing.T) {
+	deployment, client := startInstall(t)
+	resume := make(chan struct{})
+	deployment.Model.SetScript(modeltest.ReplyAfter(resume))
+	deletedRequest, keptRequest := newQuestion(), newQuestion()
+	streams := []*apitest.ChatStream{client.OpenChat(deletedRequest), client.OpenChat(keptRequest)}
+
+	deleteConversation(client, deletedRequest.ConversationID)
+	close(resume)
+
+	for _, stream := range streams {
+		require.NotNil(t, stream.ReadToEnd().Done)
+	}
+	assert.Equal(t, 1, deployment.CountRows("conversations"))
+	assert.Equal(t, 1, deployment.CountRows("conversations WHERE id = '"+keptRequest.ConversationID.String()+"'"))
 }
 
 func TestReportIsStoredOnceAndAlertsTheOperator(t *testing.T) {

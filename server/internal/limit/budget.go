@@ -40,15 +40,12 @@ func (b *Budget) ConsumeReply(ctx context.Context) (Charge, error) {
 	return charge, err
 }
 
-// CheckAvailability returns ErrBudgetSpent when no reply is left, and takes none.
-func (b *Budget) CheckAvailability(ctx context.Context) error {
+// IsSpent reports whether no reply is left, and takes none.
+func (b *Budget) IsSpent(ctx context.Context) (bool, error) {
 	spentCount, err := gorm.G[dailyCounter](b.counters.db).
 		Where("key = ? AND utc_date = ? AND use_count >= ?", budgetKey, formatUTCToday(), b.maxReplyCount).Count(ctx, "*")
 	if err != nil {
-		return fmt.Errorf("read budget: %w", err)
+		return false, fmt.Errorf("read budget: %w", err)
 	}
-	if spentCount > 0 {
-		return ErrBudgetSpent
-	}
-	return nil
+	return spentCount > 0, nil
 }

@@ -90,7 +90,8 @@ func (c *Client) startRequest(method, path string, body any) *http.Response {
 	if body != nil && !isReader {
 		data, err := json.Marshal(body)
 		require.NoError(c.t, err)
-		reader = bytes.NewReader(data)
+		// MultiReader frees data once it is sent, so that an open stream holds none of it.
+		reader = io.MultiReader(bytes.NewReader(data))
 	}
 	request, err := http.NewRequestWithContext(c.t.Context(), method, c.baseURL+path, reader)
 	require.NoError(c.t, err)

@@ -19,6 +19,7 @@ import (
 	"udaya/server/internal/config"
 	"udaya/server/internal/database"
 	"udaya/server/internal/retrieval"
+	"udaya/server/internal/safety"
 	"udaya/server/internal/testing/alerttest"
 	"udaya/server/internal/testing/databasetest"
 	"udaya/server/internal/testing/modeltest"
@@ -30,8 +31,9 @@ const (
 )
 
 var (
-	contentDirectory = filepath.Join(GetServerDirectory(), "..", "content")
-	loadSharedIndex  = sync.OnceValues(func() (*retrieval.Index, error) { return retrieval.LoadIndex(os.DirFS(contentDirectory)) })
+	contentDirectory     = filepath.Join(GetServerDirectory(), "..", "content")
+	loadSharedIndex      = sync.OnceValues(func() (*retrieval.Index, error) { return retrieval.LoadIndex(os.DirFS(contentDirectory)) })
+	loadSharedClassifier = sync.OnceValues(func() (*safety.Classifier, error) { return safety.LoadClassifier(os.DirFS(contentDirectory)) })
 )
 
 // Deployment is what replicas share.
@@ -87,6 +89,7 @@ func (d *Deployment) StartReplica(adjustments ...func(*app.Dependencies)) *Repli
 	require.NoError(t, err)
 	dependencies.AlertSender = d.Alerts
 	dependencies.LoadIndex = loadSharedIndex
+	dependencies.LoadClassifier = loadSharedClassifier
 	for _, adjust := range adjustments {
 		adjust(&dependencies)
 	}

@@ -11,17 +11,28 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/semaphore"
 
 	"udaya/server/internal/database"
 )
 
-// PoolSize is small because packages are tested in parallel and PostgreSQL allows 100 connections by default.
-const PoolSize = 4
+// Packages are tested in parallel, and PostgreSQL allows 100 connections by default.
+const (
+	// PoolSize is the size of each pool in a test.
+	PoolSize = 4
+	// maxDatabaseCount bounds one package's connections on a machine with many cores.
+	maxDatabaseCount = 2
+)
+
+var databaseSlots = semaphore.NewWeighted(maxDatabaseCount)
 
 // CreateURL creates an empty database on the server in DATABASE_URL (default: localhost:5432) and returns
-// its URL. The database is dropped when the test ends.
+// its URL. The database is dropped when the test ends. A parallel test may create only one, after t.Parallel.
 func CreateURL(t testing.TB) string {
 	t.Helper()
+	require.NoError(t, databaseSlots.Acquire(t.Context(), 1))
+	t.Cleanup(func() { databaseSlots.Release(1) })
+
 	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432"))
 	require.NoError(t, err)
 	databaseURL.Path = "/postgres"
