@@ -13,7 +13,19 @@ import (
 	"udaya/server/internal/verseref"
 )
 
-var versePassage = assistant.Passage{Title: "Gita 2.47", VerseRef: "2.47", Text: "Act.", Lesson: "Begin."}
+var (
+	versePassage = assistant.Passage{Title: "Gita 2.47", VerseRef: "2.47", Text: "Krishna said: Act.", Lesson: "Begin."}
+	notePassage  = assistant.Passage{Title: "Sita", Source: "Ramayana, Bala Kanda", Text: "Sita is a princess."}
+)
+
+func createChatRequest(question string, passages ...assistant.Passage) assistant.Request {
+	return assistant.Request{
+		IsChat:   true,
+		Language: content.English,
+		Messages: []assistant.Message{{Role: assistant.RoleUser, Text: question}},
+		Passages: passages,
+	}
+}
 
 func collectFakeReply(t *testing.T, request assistant.Request) string {
 	t.Helper()
@@ -22,34 +34,45 @@ func collectFakeReply(t *testing.T, request assistant.Request) string {
 	return text
 }
 
-func TestFakeReplyIsBuiltFromThePassages(t *testing.T) {
-	passages := []assistant.Passage{versePassage, {Title: "Sita", Source: "Ramayana, Bala Kanda", Text: "Sita is a princess."}}
+func TestFakeReplyQuotesTwoVersesAndTheLessonOfTheFirst(t *testing.T) {
+	secondVerse := assistant.Passage{VerseRef: "2.48", Text: "Be steady.", Lesson: "Breathe."}
 
-	text := collectFakeReply(t, assistant.Request{Language: content.English, Passages: passages})
+	text := collectFakeReply(t, createChatRequest("Why work?", versePassage, secondVerse, notePassage))
 
-	assert.Equal(t, "Gita 2.47 says: Act.\n\nBegin.\n\nSita is a princess. (Ramayana, Bala Kanda)", text)
+	assert.Equal(t, "Gita 2.47 says: “Act.”\n\nBegin.\n\nOn the same theme, Gita 2.48 says: “Be steady.”", text)
+}
+
+func TestFakeReplyPrefersANoteThatTheQuestionNames(t *testing.T) {
+	text := collectFakeReply(t, createChatRequest("who is sita?", versePassage, notePassage))
+
+	assert.Equal(t, "Sita is a princess. (Ramayana, Bala Kanda)", text)
 }
 
 func TestFakeReplyCitesItsVerseInEachLanguageAndMode(t *testing.T) {
 	for _, language := range []content.Language{content.English, content.Hindi} {
 		for _, childMode := range []bool{false, true} {
-			text := collectFakeReply(t, assistant.Request{Language: language, ChildMode: childMode, Passages: []assistant.Passage{versePassage}})
+			request := createChatRequest("Why work?", versePassage)
+			request.Language, request.ChildMode = language, childMode
+
+			text := collectFakeReply(t, request)
 
 			assert.Equal(t, []string{"2.47"}, verseref.FindCitations(text), text)
 		}
 	}
 }
 
-func TestFakeChildReplyIsTheStartOfTheFirstPassage(t *testing.T) {
-	passages := []assistant.Passage{{Text: "एक। दो। तीन! चार। पाँच। छह।"}, versePassage}
-
-	text := collectFakeReply(t, assistant.Request{Language: content.Hindi, ChildMode: true, Passages: passages})
+func TestFakeReplyKeepsTheFirstSentencesOfALongNote(t *testing.T) {
+	text := collectFakeReply(t, createChatRequest("गिनती", assistant.Passage{Title: "गिनती", Text: "एक। दो। तीन! चार। पाँच। छह।"}))
 
 	assert.Equal(t, "एक। दो। तीन! चार। पाँच।", text)
 }
 
 func TestFakeReplyWithoutPassagesAdmitsNotKnowing(t *testing.T) {
-	assert.Contains(t, collectFakeReply(t, assistant.Request{Language: content.English}), "I don’t know")
+	assert.Contains(t, collectFakeReply(t, createChatRequest("Hill stations?")), "I don’t know")
+}
+
+func TestFakeReplyReturnsAGreeting(t *testing.T) {
+	assert.Contains(t, collectFakeReply(t, createChatRequest("Hello!")), "Namaste!")
 }
 
 func TestDevReceiptSetsTheStateAndThePeriodEnd(t *testing.T) {
