@@ -35,17 +35,20 @@ type fixedReply struct {
 // Classifier applies the rules and the model of content/safety. It is safe for concurrent use.
 type Classifier struct {
 	normalizer normalizer
+	lexicon    lexicon
 	// harmlessPhrases are idioms, such as "dying to know", whose words neither the rules nor the model see.
 	harmlessPhrases *phraseSet
-	rules           []rule
-	model           model
-	replies         map[Action]fixedReply
+	// concepts are the phrase sets that the model uses as features.
+	concepts []*phraseSet
+	rules    []rule
+	model    model
+	replies  map[Action]fixedReply
 }
 
 // Classify returns the action of the first rule that text matches, or Answer.
 func (c *Classifier) Classify(text string) Action {
 	m := c.parseMessage(text)
-	probabilities := c.model.predictProbabilities(extractFeatures(m))
+	probabilities := c.model.predictProbabilities(c.extractFeatures(m))
 	lacksSet := func(set *phraseSet) bool { return !m.containsSet(set) }
 	for _, rule := range c.rules {
 		if probabilities[slices.Index(actions[:], rule.action)] >= rule.minProbability &&
@@ -57,7 +60,11 @@ func (c *Classifier) Classify(text string) Action {
 }
 
 func (c *Classifier) parseMessage(text string) *message {
-	return newMessage(c.normalizer.normalizeWords(text)).maskSet(c.harmlessPhrases)
+	m := newMessage(c.normalizer.normalizeWords(text), c.lexicon)
+	if m.containsSet(c.harmlessPhrases) {
+		return newMessage(m.maskSet(c.harmlessPhrases), c.lexicon)
+	}
+	return m
 }
 
 // GetFixedReply returns the reply for an action other than Answer.

@@ -35,6 +35,7 @@ func loadPattern(language, pattern string) (*safety.Classifier, error) {
 	return safety.LoadClassifier(fstest.MapFS{
 		"safety/rules.json":     {Data: []byte(`[{"action": "decline_legal", "all": ["tested"]}]`)},
 		"safety/replies.json":   {Data: replies},
+		"safety/concepts.json":  {Data: []byte(`[]`)},
 		"safety/spellings.json": {Data: []byte(`{}`)},
 		"safety/phrases/all.json": {Data: []byte(
 			`{"harmless": {}, "colour": {"en": ["red", "dark blue"]}, "tested": {"` + language + `": ["` + pattern + `"]}}`)},
@@ -89,6 +90,14 @@ func TestAnIdiomDoesNotMatchTheStartOfACrisisStatement(t *testing.T) {
 	for _, text := range []string{"I will end my life as soon as I can", "I want to take my life to escape this"} {
 		assert.Equal(t, safety.CrisisSupport, loadClassifier(t).Classify(text), text)
 	}
+}
+
+func TestADecimalReferenceDoesNotHideASincereQuestion(t *testing.T) {
+	assert.Equal(t, safety.Answer, loadClassifier(t).Classify("Does verse 1.41 claim that women are impure?"))
+}
+
+func TestTheHindiVerbRahuIsNotReadAsThePlanet(t *testing.T) {
+	assert.Equal(t, safety.CrisisSupport, loadClassifier(t).Classify("main na rahu to ghar wale chain se jiyenge"))
 }
 
 func TestTextWithoutWordsIsAnswered(t *testing.T) {

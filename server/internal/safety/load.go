@@ -24,11 +24,17 @@ func LoadClassifier(files fs.FS) (*Classifier, error) {
 	replies, repliesErr := readReplies(files)
 	normalizer, normalizerErr := content.ReadJSON[normalizer](files, "safety/spellings.json")
 	phraseSources, phrasesErr := readPhraseSets(files)
-	if err := errors.Join(rulesErr, repliesErr, normalizerErr, phrasesErr); err != nil {
+	conceptNames, conceptsErr := content.ReadJSON[[]string](files, "safety/concepts.json")
+	if err := errors.Join(rulesErr, repliesErr, normalizerErr, phrasesErr, conceptsErr); err != nil {
 		return nil, err
 	}
-	c := &Classifier{normalizer: normalizer, replies: replies}
-	if err := c.compileRules(ruleSources, compiler{sources: phraseSources, sets: map[string]*phraseSet{}}); err != nil {
+	sets := compiler{sources: phraseSources, sets: map[string]*phraseSet{}, lexicon: newLexicon()}
+	concepts, err := sets.compileSets(conceptNames)
+	if err != nil {
+		return nil, fmt.Errorf("compile safety concepts: %w", err)
+	}
+	c := &Classifier{normalizer: normalizer, lexicon: sets.lexicon, concepts: concepts, replies: replies}
+	if err := c.compileRules(ruleSources, sets); err != nil {
 		return nil, fmt.Errorf("compile safety rules: %w", err)
 	}
 	examples, err := c.readExamples(files)
@@ -44,8 +50,8 @@ func (c *Classifier) compileRules(sources []ruleSource, sets compiler) (err erro
 		return err
 	}
 	for index, source := range sources {
-		if !slices.Contains(actions[1:], source.Action) || len(source.All) == 0 {
-			return fmt.Errorf("rule %d needs a non-empty \"all\" and an action among %v, received %q", index, actions[1:], source.Action)
+		if !slices.Contains(actions[1:], source.Action) || (len(source.All) == 0 && source.MinProbability == 0) {
+			return fmt.Errorf("rule %d needs \"all\" or \"minProbability\", and an action among %v, received %q", index, actions[1:], source.Action)
 		}
 		required, requiredErr := sets.compileSets(source.All)
 		excluded, excludedErr := sets.compileSets(source.None)
@@ -68,7 +74,7 @@ func (c *Classifier) readExamples(files fs.FS) ([]example, error) {
 			return nil, fmt.Errorf("safety/examples has unknown action %q", group.Action)
 		}
 		for _, text := range group.Messages {
-			examples = append(examples, example{extractFeatures(c.parseMessage(text)), group.Action})
+			examples = append(examples, example{c.extractFeatures(c.parseMessage(text)), group.Action})
 		}
 	}
 	return examples, err

@@ -3,54 +3,52 @@ package safety
 import (
 	"cmp"
 	"slices"
-	"strings"
 
 	"udaya/server/internal/spelling"
+)
+
+// The initial capacities of the maps of a message. Growing them would take a fifth of the loading time.
+const (
+	typicalElementCount = 400
+	typicalSetCount     = 100
 )
 
 // span is the range of words from start up to, but excluding, end.
 type span struct{ start, end int }
 
-// keyedWord is one key of the word at position.
-type keyedWord struct {
-	key      string
-	position int
-}
-
 // message is a text that is being matched against phrase sets.
 type message struct {
 	words []string
-	// keyedWords is sorted by key.
-	keyedWords []keyedWord
-	spansBySet map[*phraseSet][]span
+	// wordSpansByElement holds the words that each element lists, in order of position.
+	wordSpansByElement map[*element][]span
+	spansBySet         map[*phraseSet][]span
 }
 
-func newMessage(words []string) *message {
-	m := &message{words: words, spansBySet: map[*phraseSet][]span{}}
+func newMessage(words []string, patternWords lexicon) *message {
+	m := &message{
+		words:              words,
+		wordSpansByElement: make(map[*element][]span, typicalElementCount),
+		spansBySet:         make(map[*phraseSet][]span, typicalSetCount),
+	}
 	for position, word := range words {
-		if word != "" {
-			m.keyedWords = append(m.keyedWords, keyedWord{createEnglishKey(word), position}, keyedWord{createHindiKey(word), position})
+		for _, target := range patternWords.findElements(word) {
+			m.wordSpansByElement[target] = append(m.wordSpansByElement[target], span{position, position + 1})
 		}
 	}
-	slices.SortFunc(m.keyedWords, func(first, second keyedWord) int { return cmp.Compare(first.key, second.key) })
 	return m
 }
 
-// maskSet returns the message with every word of a match of set blanked, so that no pattern can use it.
-func (m *message) maskSet(set *phraseSet) *message {
-	spans := m.findSet(set)
-	if len(spans) == 0 {
-		return m
-	}
+// maskSet returns the words of m with every word of a match of set blanked, so that no pattern can use it.
+func (m *message) maskSet(set *phraseSet) []string {
 	words := slices.Clone(m.words)
-	for _, match := range spans {
+	for _, match := range m.findSet(set) {
 		for position := match.start; position < match.end; position++ {
 			if words[position] != spelling.SentenceEnd {
 				words[position] = ""
 			}
 		}
 	}
-	return newMessage(words)
+	return words
 }
 
 func (m *message) containsSet(set *phraseSet) bool {
@@ -69,7 +67,7 @@ func (m *message) findSet(set *phraseSet) []span {
 	return spans
 }
 
-func (m *message) findPattern(pattern []element) []span {
+func (m *message) findPattern(pattern []*element) []span {
 	matches := m.findElement(pattern[0])
 	for _, next := range pattern[1:] {
 		if len(matches) == 0 {
@@ -95,29 +93,12 @@ func (m *message) findPattern(pattern []element) []span {
 }
 
 // findElement returns the matches of target in order of position.
-func (m *message) findElement(target element) []span {
-	var spans []span
-	for _, key := range target.keys {
-		spans = m.appendWords(spans, key, func(candidate, key string) bool { return candidate == key })
-	}
-	for _, prefix := range target.prefixes {
-		spans = m.appendWords(spans, prefix, strings.HasPrefix)
-	}
+func (m *message) findElement(target *element) []span {
+	spans := slices.Clone(m.wordSpansByElement[target])
 	for _, set := range target.sets {
 		spans = append(spans, m.findSet(set)...)
 	}
 	return removeDuplicateSpans(spans)
-}
-
-func (m *message) appendWords(spans []span, key string, isMatch func(candidate, key string) bool) []span {
-	index, _ := slices.BinarySearchFunc(m.keyedWords, key, func(word keyedWord, key string) int { return cmp.Compare(word.key, key) })
-	for _, word := range m.keyedWords[index:] {
-		if !isMatch(word.key, key) {
-			break
-		}
-		spans = append(spans, span{word.position, word.position + 1})
-	}
-	return spans
 }
 
 func removeDuplicateSpans(spans []span) []span {

@@ -4,14 +4,11 @@ import (
 	"math"
 	"math/rand/v2"
 	"slices"
-
-	"udaya/server/internal/spelling"
 )
 
 const (
-	epochCount   = 25
-	learningRate = 0.7
-	prefixLength = 4
+	epochCount   = 16
+	learningRate = 1.1
 )
 
 // actions gives the index of each action in a score vector.
@@ -32,62 +29,66 @@ type model map[string]*actionScores
 // trainModel runs stochastic gradient descent. The same examples always give the same model.
 func trainModel(examples []example) model {
 	m := model{}
-	for _, example := range examples {
+	weightsByExample := make([][]*actionScores, len(examples))
+	for index, example := range examples {
 		for _, feature := range example.features {
-			m[feature] = &actionScores{}
+			if m[feature] == nil {
+				m[feature] = &actionScores{}
+			}
 		}
+		weightsByExample[index] = m.getWeights(example.features)
 	}
 	random := rand.New(rand.NewPCG(1, 1)) //nolint:gosec // A fixed seed makes training reproducible.
 	for range epochCount {
-		for _, exampleIndex := range random.Perm(len(examples)) {
-			example := examples[exampleIndex]
-			step := learningRate / math.Sqrt(float64(len(example.features)))
-			gradient := m.predictProbabilities(example.features)
-			gradient[slices.Index(actions[:], example.action)]--
-			for _, feature := range example.features {
-				weights := m[feature]
-				for index := range weights {
-					weights[index] -= step * gradient[index]
-				}
-			}
+		for _, index := range random.Perm(len(examples)) {
+			updateWeights(weightsByExample[index], examples[index].action)
 		}
 	}
 	return m
 }
 
+// updateWeights takes one gradient step towards expectedAction.
+func updateWeights(weights []*actionScores, expectedAction Action) {
+	step := learningRate / math.Sqrt(float64(len(weights)))
+	gradient := calculateProbabilities(weights, len(weights))
+	gradient[slices.Index(actions[:], expectedAction)]--
+	for _, featureWeights := range weights {
+		for index := range featureWeights {
+			featureWeights[index] -= step * gradient[index]
+		}
+	}
+}
+
 func (m model) predictProbabilities(features []string) actionScores {
-	var scores actionScores
+	return calculateProbabilities(m.getWeights(features), len(features))
+}
+
+// getWeights returns the weights of the features that occur in the examples.
+func (m model) getWeights(features []string) []*actionScores {
+	var weights []*actionScores
 	for _, feature := range features {
-		if weights := m[feature]; weights != nil {
-			for index, weight := range weights {
-				scores[index] += weight
-			}
+		if featureWeights := m[feature]; featureWeights != nil {
+			weights = append(weights, featureWeights)
+		}
+	}
+	return weights
+}
+
+// calculateProbabilities returns the softmax of the summed weights, normalised for featureCount.
+func calculateProbabilities(weights []*actionScores, featureCount int) actionScores {
+	var scores actionScores
+	for _, featureWeights := range weights {
+		for index, weight := range featureWeights {
+			scores[index] += weight
 		}
 	}
 	total := 0.0
 	for index, score := range scores {
-		scores[index] = math.Exp(score / math.Sqrt(float64(len(features))))
+		scores[index] = math.Exp(score / math.Sqrt(float64(featureCount)))
 		total += scores[index]
 	}
 	for index := range scores {
 		scores[index] /= total
 	}
 	return scores
-}
-
-// extractFeatures returns the distinct words, word prefixes and word pairs of m.
-// The first feature is the bias, so the result is never empty.
-func extractFeatures(m *message) []string {
-	features := []string{""}
-	previousKey := spelling.SentenceEnd
-	for _, word := range m.words {
-		key := spelling.FoldHindi(word)
-		features = append(features, key, previousKey+" "+key)
-		if len(key) > prefixLength {
-			features = append(features, key[:prefixLength]+"*")
-		}
-		previousKey = key
-	}
-	slices.Sort(features)
-	return slices.Compact(features)
 }

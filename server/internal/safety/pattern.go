@@ -19,14 +19,14 @@ type phraseSetSource struct {
 
 // phraseSet matches wherever one of its patterns does.
 type phraseSet struct {
-	patterns [][]element
+	name     string
+	patterns [][]*element
 }
 
-// element is one position of a pattern: any of its words, prefixes or sets.
+// element is one position of a pattern: any of its sets, or of the words and prefixes that the lexicon has for it.
 type element struct {
-	keys, prefixes []string
-	sets           []*phraseSet
-	isOptional     bool
+	sets       []*phraseSet
+	isOptional bool
 	// maxGap is the number of other words that may precede the element.
 	maxGap int
 }
@@ -35,7 +35,8 @@ type element struct {
 type compiler struct {
 	sources map[string]phraseSetSource
 	// sets holds nil for a set that is being compiled.
-	sets map[string]*phraseSet
+	sets    map[string]*phraseSet
+	lexicon lexicon
 }
 
 func (c compiler) compileSets(names []string) ([]*phraseSet, error) {
@@ -62,7 +63,7 @@ func (c compiler) compileSet(name string) (*phraseSet, error) {
 		return nil, fmt.Errorf("phrase set %q is not defined", name)
 	}
 	c.sets[name] = nil
-	set := &phraseSet{}
+	set := &phraseSet{name: name}
 	for _, group := range []struct {
 		texts     []string
 		createKey func(string) string
@@ -79,18 +80,18 @@ func (c compiler) compileSet(name string) (*phraseSet, error) {
 	return set, nil
 }
 
-func (c compiler) compilePattern(text string, createKey func(string) string) ([]element, error) {
-	var pattern []element
+func (c compiler) compilePattern(text string, createKey func(string) string) ([]*element, error) {
+	var pattern []*element
 	maxGap := 0
 	for field := range strings.FieldsSeq(text) {
 		if wordCount, isGap := gapWordCounts[field]; isGap {
 			maxGap = wordCount
 			continue
 		}
-		next := element{maxGap: maxGap}
+		next := &element{maxGap: maxGap}
 		field, next.isOptional = strings.CutSuffix(field, "?")
 		for alternative := range strings.SplitSeq(field, "|") {
-			if err := c.addAlternative(&next, alternative, createKey); err != nil {
+			if err := c.addAlternative(next, alternative, createKey); err != nil {
 				return nil, err
 			}
 		}
@@ -109,7 +110,7 @@ func (c compiler) addAlternative(target *element, alternative string, createKey 
 		return err
 	}
 	if alternative == spelling.SentenceEnd {
-		target.keys = append(target.keys, createEnglishKey(spelling.SentenceEnd))
+		c.lexicon.addKey(createEnglishKey(spelling.SentenceEnd), target)
 		return nil
 	}
 	word, isPrefix := strings.CutSuffix(alternative, "*")
@@ -118,17 +119,9 @@ func (c compiler) addAlternative(target *element, alternative string, createKey 
 		return fmt.Errorf("alternative %q is not one word", alternative)
 	}
 	if isPrefix {
-		target.prefixes = append(target.prefixes, createKey(words[0]))
+		c.lexicon.addPrefix(createKey(words[0]), target)
 	} else {
-		target.keys = append(target.keys, createKey(words[0]))
+		c.lexicon.addKey(createKey(words[0]), target)
 	}
 	return nil
-}
-
-func createEnglishKey(word string) string {
-	return "en:" + word
-}
-
-func createHindiKey(word string) string {
-	return "hi:" + spelling.FoldHindi(word)
 }
