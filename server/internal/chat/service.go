@@ -125,7 +125,7 @@ func (s *Service) checkDeclineAllowance(ctx context.Context, currentUsage usage)
 // createModelRequest grounds the conversation in retrieved passages, and also returns their verse refs.
 func (s *Service) createModelRequest(request Request) (assistant.Request, []string) {
 	messages, followsCrisis := removeDeclinedTurns(request.Messages, s.Classifier)
-	retrieved := s.Index.Retrieve(messages, request.Language, request.ChildMode)
+	retrieved := s.Index.Retrieve(messages, request.Language, retrieval.Audience{IsChild: request.ChildMode, FollowsCrisis: followsCrisis})
 	return assistant.Request{
 		Instructions: s.Prompts.composeInstructions(promptOptions{
 			language:      request.Language,

@@ -16,9 +16,9 @@ const (
 
 // rankConversation ranks the last message. A follow-up is joined with the earlier questions, back to the
 // one that names the subject.
-func (index *Index) rankConversation(messages []assistant.Message, childMode bool) ranking {
+func (index *Index) rankConversation(messages []assistant.Message, audience Audience) ranking {
 	lastIndex := len(messages) - 1
-	last := index.rankQuery(index.parseQuery(messages[lastIndex].Text), childMode)
+	last := index.rankQuery(index.parseQuery(messages[lastIndex].Text), audience)
 	if lastIndex == 0 || !index.isFollowUp(last) {
 		return last
 	}
@@ -32,7 +32,7 @@ func (index *Index) rankConversation(messages []assistant.Message, childMode boo
 		earlier := index.parseQuery(message.Text)
 		joined = index.joinQueries(earlier, joined)
 		questionCount++
-		if questionCount == maxEarlierQuestionCount || !index.isFollowUp(index.rankQuery(earlier, childMode)) {
+		if questionCount == maxEarlierQuestionCount || !index.isFollowUp(index.rankQuery(earlier, audience)) {
 			break
 		}
 	}
@@ -40,7 +40,7 @@ func (index *Index) rankConversation(messages []assistant.Message, childMode boo
 	if previous := messages[lastIndex-1]; previous.Role == assistant.RoleAssistant && len(last.query.keywords) == 0 {
 		joined.citedVerseRefs = verseref.FindCitations(previous.Text)
 	}
-	return index.rankQuery(joined, childMode)
+	return index.rankQuery(joined, audience)
 }
 
 // isFollowUp reports whether a message has no subject of its own, or is short and has a pronoun.

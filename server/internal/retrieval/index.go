@@ -29,6 +29,14 @@ type Result struct {
 	Passages []assistant.Passage
 }
 
+// Audience restricts the passages that a reader gets.
+type Audience struct {
+	// IsChild selects the child version of a note, and omits a note that has none.
+	IsChild bool
+	// FollowsCrisis omits every passage on the soul, death or release, even one that the user cites.
+	FollowsCrisis bool
+}
+
 // Index searches the content. It is safe for concurrent use.
 type Index struct {
 	analyzer                    *analyzer
@@ -60,16 +68,15 @@ func LoadIndex(files fs.FS) (*Index, error) {
 	if index.verses, err = loadVerseIndex(files, a, words); err != nil {
 		return nil, err
 	}
-	if index.notes, err = loadNoteIndex(files, a); err != nil {
+	if index.notes, err = loadNoteIndex(files, a, words); err != nil {
 		return nil, err
 	}
 	return index, nil
 }
 
 // Retrieve returns the passages for the last of messages, which is the user's, in language.
-// With childMode, a note gives only its child version.
-func (index *Index) Retrieve(messages []assistant.Message, language content.Language, childMode bool) Result {
-	ranked := index.rankConversation(messages, childMode)
+func (index *Index) Retrieve(messages []assistant.Message, language content.Language, audience Audience) Result {
+	ranked := index.rankConversation(messages, audience)
 
 	var result Result
 	var versePassages, notePassages []assistant.Passage
@@ -79,10 +86,10 @@ func (index *Index) Retrieve(messages []assistant.Message, language content.Lang
 		versePassages = append(versePassages, createVersePassage(verse, language))
 	}
 	for _, hit := range ranked.notes {
-		notePassages = append(notePassages, createNotePassage(index.notes.notes[hit.documentIndex], ranked.query, language, childMode))
+		notePassages = append(notePassages, createNotePassage(index.notes.notes[hit.documentIndex], ranked.query, language, audience.IsChild))
 	}
 	// For a child, a note comes first in any case, since only notes have a child version.
-	if childMode || getBestScore(ranked.notes) > getBestScore(ranked.verses) {
+	if audience.IsChild || getBestScore(ranked.notes) > getBestScore(ranked.verses) {
 		result.Passages = slices.Concat(notePassages, versePassages)
 	} else {
 		result.Passages = slices.Concat(versePassages, notePassages)
@@ -90,11 +97,11 @@ func (index *Index) Retrieve(messages []assistant.Message, language content.Lang
 	return result
 }
 
-func (index *Index) rankQuery(q query, childMode bool) ranking {
-	noteScores := index.notes.scoreNotes(q, childMode)
+func (index *Index) rankQuery(q query, audience Audience) ranking {
+	noteScores := index.notes.scoreNotes(q, audience)
 	notes := selectBestHits(noteScores, max(minNoteScore, minNoteFraction*slices.Max(noteScores)), maxNoteCount)
 
-	verseScores := index.verses.scoreVerses(q, childMode)
+	verseScores := index.verses.scoreVerses(q, audience)
 	bestVerseScore := slices.Max(verseScores)
 	// A question about a festival or a story shares stray words with verses that have nothing to do with it.
 	if bestVerseScore < clearScore && getBestScore(notes) >= max(clearScore, 2*bestVerseScore) {

@@ -17,10 +17,16 @@ import (
 
 var contentFiles = os.DirFS("../../../content")
 
+var (
+	adult       = retrieval.Audience{}
+	child       = retrieval.Audience{IsChild: true}
+	afterCrisis = retrieval.Audience{FollowsCrisis: true}
+)
+
 var loadIndex = sync.OnceValues(func() (*retrieval.Index, error) { return retrieval.LoadIndex(contentFiles) })
 
 // retrieve takes a conversation whose texts alternate between the user and the assistant.
-func retrieve(tb testing.TB, language content.Language, childMode bool, texts ...string) retrieval.Result {
+func retrieve(tb testing.TB, language content.Language, audience retrieval.Audience, texts ...string) retrieval.Result {
 	tb.Helper()
 	index, err := loadIndex()
 	require.NoError(tb, err)
@@ -29,12 +35,12 @@ func retrieve(tb testing.TB, language content.Language, childMode bool, texts ..
 		role := []assistant.Role{assistant.RoleUser, assistant.RoleAssistant}[position%2]
 		messages = append(messages, assistant.Message{Role: role, Text: text})
 	}
-	return index.Retrieve(messages, language, childMode)
+	return index.Retrieve(messages, language, audience)
 }
 
 func retrieveInEnglish(tb testing.TB, texts ...string) retrieval.Result {
 	tb.Helper()
-	return retrieve(tb, content.English, false, texts...)
+	return retrieve(tb, content.English, adult, texts...)
 }
 
 func getFirstPassage(t *testing.T, result retrieval.Result) assistant.Passage {
@@ -60,7 +66,7 @@ func TestAVersePassageHasItsMeaningAndLessonInTheReplyLanguage(t *testing.T) {
 		Title: "गीता 1.1", VerseRef: "1.1", Quotation: verses[0].Sanskrit, Text: verses[0].MeaningHi, Lesson: verses[0].LessonHi,
 	}
 
-	assert.Equal(t, expected, getFirstPassage(t, retrieve(t, content.Hindi, false, "Gita 1.1")))
+	assert.Equal(t, expected, getFirstPassage(t, retrieve(t, content.Hindi, adult, "Gita 1.1")))
 }
 
 func TestANamedSubjectGivesItsNoteFirst(t *testing.T) {
@@ -133,13 +139,13 @@ func TestChildModeGivesTheChildVersion(t *testing.T) {
 	deities, err := content.ReadJSON[[]struct{ Name, ChildDescription string }](contentFiles, "deities.json")
 	require.NoError(t, err)
 
-	passage := getFirstPassage(t, retrieve(t, content.English, true, "Who is "+deities[0].Name+"?"))
+	passage := getFirstPassage(t, retrieve(t, content.English, child, "Who is "+deities[0].Name+"?"))
 
 	assert.Equal(t, deities[0].ChildDescription, passage.Text)
 }
 
 func TestChildModeOmitsANoteWithoutAChildVersion(t *testing.T) {
-	for _, passage := range retrieve(t, content.English, true, "Kamada Ekadashi").Passages {
+	for _, passage := range retrieve(t, content.English, child, "Kamada Ekadashi").Passages {
 		assert.NotEqual(t, "Kamada Ekadashi", passage.Title)
 	}
 }
@@ -189,7 +195,7 @@ func TestEachSuggestedChildQuestionGetsAChildNote(t *testing.T) {
 	require.NoError(t, err)
 	for _, deity := range deities {
 		for _, question := range slices.Concat(deity.ChildQuestions, deity.ChildQuestionsHi) {
-			assert.Empty(t, getFirstPassage(t, retrieve(t, content.English, true, question)).VerseRef, question)
+			assert.Empty(t, getFirstPassage(t, retrieve(t, content.English, child, question)).VerseRef, question)
 		}
 	}
 }

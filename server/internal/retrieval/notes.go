@@ -23,9 +23,11 @@ type noteIndex struct {
 	titles, names phraseIndex
 	prose         proseIndex
 	lyrics        quotationIndex
+	// mortalityIndexes lists the notes that mention the soul, death or release.
+	mortalityIndexes []int
 }
 
-func loadNoteIndex(files fs.FS, a *analyzer) (*noteIndex, error) {
+func loadNoteIndex(files fs.FS, a *analyzer, words vocabulary) (*noteIndex, error) {
 	notes, err := readNotes(files)
 	if err != nil {
 		return nil, err
@@ -41,11 +43,12 @@ func loadNoteIndex(files fs.FS, a *analyzer) (*noteIndex, error) {
 		lyrics = append(lyrics, note.lyrics)
 	}
 	n.lyrics = newQuotationIndex(lyrics, lyricsMode)
+	n.mortalityIndexes = n.prose.findDocuments(a.collectTerms(words.MortalityWords))
 	return n, nil
 }
 
-// scoreNotes returns a score for each note. With childMode, a note without a child version scores 0.
-func (n *noteIndex) scoreNotes(q query, childMode bool) []float64 {
+// scoreNotes returns a score for each note. A note that audience must not get scores 0.
+func (n *noteIndex) scoreNotes(q query, audience Audience) []float64 {
 	scores := n.prose.scoreDocuments(q.keywords)
 	nameScores, titleScores := n.names.scoreOwners(q), n.titles.scoreOwners(q)
 	for index := range scores {
@@ -53,9 +56,12 @@ func (n *noteIndex) scoreNotes(q query, childMode bool) []float64 {
 	}
 	n.lyrics.addScores(scores, q.words)
 	for index, note := range n.notes {
-		if childMode && note.ChildText == "" {
+		if audience.IsChild && note.ChildText == "" {
 			scores[index] = 0
 		}
+	}
+	if audience.FollowsCrisis {
+		clearScores(scores, n.mortalityIndexes)
 	}
 	return scores
 }

@@ -79,6 +79,17 @@ func (p *proseIndex) scoreDocuments(tokens []token) []float64 {
 	return scores
 }
 
+// findDocuments returns the index of each document that has one of terms, once per term.
+func (p *proseIndex) findDocuments(terms stringSet) []int {
+	var documentIndexes []int
+	for term := range terms {
+		for _, posting := range p.postingsByTerm[term] {
+			documentIndexes = append(documentIndexes, int(posting.documentIndex))
+		}
+	}
+	return documentIndexes
+}
+
 // selectKeywords returns the distinct tokens that are neither stop words nor among excludedTerms.
 func selectKeywords(tokens []token, excludedTerms stringSet) []token {
 	var keywords []token

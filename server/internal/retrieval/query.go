@@ -56,3 +56,9 @@ func selectBestHits(scores []float64, minScore float64, maxCount int) []hit {
 	slices.SortStableFunc(hits, func(first, second hit) int { return cmp.Compare(second.score, first.score) })
 	return hits[:min(len(hits), maxCount)]
 }
+
+func clearScores(scores []float64, documentIndexes []int) {
+	for _, documentIndex := range documentIndexes {
+		scores[documentIndex] = 0
+	}
+}

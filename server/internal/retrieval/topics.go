@@ -3,6 +3,7 @@ package retrieval
 import (
 	"fmt"
 	"io/fs"
+	"maps"
 	"slices"
 	"strings"
 
@@ -45,6 +46,8 @@ type topicIndex struct {
 	prose   proseIndex
 	// listingCounts holds, for each verse, the number of topics that list it among their best.
 	listingCounts []int
+	// mortalityVerseIndexes lists the verses of vocabulary.MortalityTopicIDs.
+	mortalityVerseIndexes []int
 }
 
 func loadTopicIndex(files fs.FS, a *analyzer, words vocabulary, verses []content.Verse) (*topicIndex, error) {
@@ -53,13 +56,16 @@ func loadTopicIndex(files fs.FS, a *analyzer, words vocabulary, verses []content
 		return nil, err
 	}
 	t := &topicIndex{phrases: newPhraseIndex(), listingCounts: make([]int, len(verses))}
-	distressIDs := strings.Fields(words.DistressTopicIDs)
+	distressIDs, mortalityIDs := strings.Fields(words.DistressTopicIDs), strings.Fields(words.MortalityTopicIDs)
 	for index, topic := range topics {
 		weights, err := t.weighVerses(topic, verses)
 		if err != nil {
 			return nil, err
 		}
 		t.topics = append(t.topics, indexedTopic{isDistress: slices.Contains(distressIDs, topic.ID), verseWeights: weights})
+		if slices.Contains(mortalityIDs, topic.ID) {
+			t.mortalityVerseIndexes = slices.AppendSeq(t.mortalityVerseIndexes, maps.Keys(weights))
+		}
 		synonyms := slices.Concat([]string{strings.TrimPrefix(topic.Name, "The "), topic.NameHi}, topic.Synonyms, topic.SynonymsHi)
 		t.phrases.addPhrases(a, index, synonyms, false)
 		t.phrases.addPhrases(a, index, topic.SynonymsRomanised, true)

@@ -3,6 +3,7 @@ package retrieval
 import (
 	"io/fs"
 	"math"
+	"slices"
 	"strings"
 
 	"udaya/server/internal/assistant"
@@ -26,6 +27,8 @@ type verseIndex struct {
 	topics       *topicIndex
 	prose        proseIndex
 	quotations   quotationIndex
+	// mortalityIndexes lists the verses on the soul, death or release.
+	mortalityIndexes []int
 }
 
 func loadVerseIndex(files fs.FS, a *analyzer, words vocabulary) (*verseIndex, error) {
@@ -52,17 +55,18 @@ func loadVerseIndex(files fs.FS, a *analyzer, words vocabulary) (*verseIndex, er
 			proseField{verse.Lesson + " " + verse.LessonHi, 0.3})
 	}
 	v.quotations = newQuotationIndex(originals, verseMode)
+	v.mortalityIndexes = slices.Concat(topics.mortalityVerseIndexes, v.prose.findDocuments(a.collectTerms(words.MortalityWords)))
 	return v, nil
 }
 
 // scoreVerses returns a score for each verse: the sum of the evidence from topics, prose, quotation and reference.
-func (v *verseIndex) scoreVerses(q query, childMode bool) []float64 {
+func (v *verseIndex) scoreVerses(q query, audience Audience) []float64 {
 	scores, hasDistressTopic := v.topics.scoreVerses(q)
 	for index, proseScore := range v.prose.scoreDocuments(q.keywords) {
 		prominence := 1 + prominenceWeight*math.Log1p(float64(v.topics.listingCounts[index]))
 		scores[index] += verseProseWeight * prominence * q.scaleProseScore(proseScore)
 	}
-	if hasDistressTopic || childMode {
+	if hasDistressTopic || audience.IsChild || audience.FollowsCrisis {
 		for ref := range v.harshRefs {
 			scores[v.indexesByRef[ref]] = 0
 		}
@@ -73,6 +77,9 @@ func (v *verseIndex) scoreVerses(q query, childMode bool) []float64 {
 	}
 	for rank, ref := range q.verseRefs {
 		scores[v.indexesByRef[ref]] = referenceScore + 1/float64(rank+1)
+	}
+	if audience.FollowsCrisis {
+		clearScores(scores, v.mortalityIndexes)
 	}
 	return scores
 }

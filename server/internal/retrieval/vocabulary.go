@@ -26,6 +26,9 @@ type vocabulary struct {
 	// HarshVerseRefs read harshly without their context. Ranking omits them for a child and for DistressTopicIDs.
 	HarshVerseRefs   string `json:"harshVerseRefs"`
 	DistressTopicIDs string `json:"distressTopicIds"`
+	// MortalityWords and MortalityTopicIDs select the passages that are omitted after a crisis message.
+	MortalityWords    string `json:"mortalityWords"`
+	MortalityTopicIDs string `json:"mortalityTopicIds"`
 
 	// keywordsByVerseRef holds the words by which well-known verses are asked for.
 	keywordsByVerseRef map[string]string
