@@ -10,7 +10,8 @@ import (
 	"udaya/server/internal/content"
 )
 
-const maxNoteSentenceCount = 5
+// maxNoteSentenceCount covers the meaning and story of a festival, and leaves out its rituals.
+const maxNoteSentenceCount = 6
 
 var (
 	sentencePattern = regexp.MustCompile(`(?s).+?(?:[.!?।][”’]?(?:\s+|$)|$)`)

@@ -2,6 +2,7 @@ package horoscope
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"sync"
@@ -15,7 +16,12 @@ const (
 	reconnectDelay      = 2 * time.Second
 	// subscriberBufferSize holds the announcements of one run: two for each of four dates.
 	subscriberBufferSize = 8
+	// maxSubscriberCount bounds the memory of the sockets, which a client can keep open for any time.
+	maxSubscriberCount = 5000
 )
+
+// ErrTooManySubscribers means that this replica has maxSubscriberCount open sockets.
+var ErrTooManySubscribers = errors.New("too many clients are waiting for horoscope updates")
 
 // Hub passes the dates that any replica publishes to the subscribers of this replica.
 type Hub struct {
@@ -32,16 +38,19 @@ func NewHub(db *database.Database) *Hub {
 }
 
 // Subscribe returns a channel of published dates. A subscriber that falls behind misses dates.
-func (h *Hub) Subscribe() (dates <-chan time.Time, unsubscribe func()) {
+func (h *Hub) Subscribe() (dates <-chan time.Time, unsubscribe func(), err error) {
 	subscriber := make(chan time.Time, subscriberBufferSize)
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	if len(h.subscribers) >= maxSubscriberCount {
+		return nil, nil, ErrTooManySubscribers
+	}
 	h.subscribers[subscriber] = struct{}{}
 	return subscriber, func() {
 		h.mutex.Lock()
 		defer h.mutex.Unlock()
 		delete(h.subscribers, subscriber)
-	}
+	}, nil
 }
 
 // Done returns a channel that is closed when RelayAnnouncements has returned.

@@ -43,6 +43,7 @@ var knownErrors = []struct {
 	{chat.ErrTooManyAttempts, http.StatusTooManyRequests, api.ErrorCodeRateLimited},
 	{limit.ErrLimitReached, http.StatusTooManyRequests, api.ErrorCodeRateLimited},
 	{errTooManyInstalls, http.StatusTooManyRequests, api.ErrorCodeRateLimited},
+	{horoscope.ErrTooManySubscribers, http.StatusServiceUnavailable, api.ErrorCodeUnavailable},
 	{limit.ErrBudgetSpent, http.StatusServiceUnavailable, api.ErrorCodeUnavailable},
 }
 

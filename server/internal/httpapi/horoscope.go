@@ -65,7 +65,10 @@ func (s *Server) GetHoroscope(ctx context.Context, request api.GetHoroscopeReque
 
 func (s *Server) streamHoroscopeUpdates(c echo.Context) error {
 	// Subscribing first means that a client misses nothing that is published after its handshake.
-	dates, unsubscribe := s.HoroscopeUpdates.Subscribe()
+	dates, unsubscribe, err := s.HoroscopeUpdates.Subscribe()
+	if err != nil {
+		return err
+	}
 	defer unsubscribe()
 	socket, err := socketUpgrader.Upgrade(c.Response(), c.Request(), nil)
 	if err != nil {

@@ -88,8 +88,6 @@ func newValidator(authenticator *authenticator) (echo.MiddlewareFunc, error) {
 	return oapimiddleware.OapiRequestValidatorWithOptions(document, &oapimiddleware.Options{
 		Options: openapi3filter.Options{
 			AuthenticationFunc: authenticator.authenticateRequest,
-			// An operation receives exactly what was validated. encoding/json would also read "Role" as "role".
-			KeepValidatedValue: true,
 			// By default an error quotes the rejected value, which may be user text.
 			SchemaValidationOptions: []openapi3.SchemaValidationOption{openapi3.DisableSchemaErrorDetails()},
 		},
