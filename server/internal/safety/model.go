@@ -7,8 +7,8 @@ import (
 )
 
 const (
-	epochCount   = 16
-	learningRate = 1.1
+	epochCount          = 16
+	initialLearningRate = 2.0
 )
 
 // actions gives the index of each action in a score vector.
@@ -39,16 +39,18 @@ func trainModel(examples []example) model {
 		weightsByExample[index] = m.getWeights(example.features)
 	}
 	random := rand.New(rand.NewPCG(1, 1)) //nolint:gosec // A fixed seed makes training reproducible.
-	for range epochCount {
+	for epoch := range epochCount {
+		// The rate decays linearly, so that the result does not depend on the last few examples.
+		learningRate := initialLearningRate * float64(epochCount-epoch) / epochCount
 		for _, index := range random.Perm(len(examples)) {
-			updateWeights(weightsByExample[index], examples[index].action)
+			updateWeights(weightsByExample[index], examples[index].action, learningRate)
 		}
 	}
 	return m
 }
 
 // updateWeights takes one gradient step towards expectedAction.
-func updateWeights(weights []*actionScores, expectedAction Action) {
+func updateWeights(weights []*actionScores, expectedAction Action, learningRate float64) {
 	step := learningRate / math.Sqrt(float64(len(weights)))
 	gradient := calculateProbabilities(weights, len(weights))
 	gradient[slices.Index(actions[:], expectedAction)]--
