@@ -1,8 +1,12 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { getI18n, getLocalizedField } from '../../localization';
 import type { FestivalOccurrence } from '../../panchang';
 import { createCalendarNames } from '../format/calendarNames';
 import type { Language } from '../services';
 import { findEkadashi, getFestival } from './catalog';
+
+const getCalendarNames = weakMapMemoize(createCalendarNames);
 
 export function getFestivalName(
   festivalId: string,
@@ -19,7 +23,7 @@ export function getOccurrenceName(
   const name = getFestivalName(festivalId, language);
   if (!isRecurring) return name;
   if (signIndex !== null) {
-    const { getSignName } = createCalendarNames(getI18n(language).t);
+    const { getSignName } = getCalendarNames(getI18n(language).t);
     return `${getSignName(signIndex)} ${name}`;
   }
   const ekadashi = findEkadashi(ekadashiId);

@@ -1,7 +1,14 @@
 import type { ArtName } from '../../components/Art/Art';
-import { computeDaySummary, listFestivalOccurrences } from '../../panchang';
+import {
+  addDays,
+  computeDaySummary,
+  isSupportedDate,
+  listFestivalOccurrences,
+  type Location,
+} from '../../panchang';
 import { getMonthEnd, listMonthWeeks } from '../calendar/monthWeeks';
 import type { CalendarNames } from '../format/calendarNames';
+import type { Steps } from '../runSteps';
 import { getFestival } from './catalog';
 import {
   type FestivalEntry,
@@ -12,6 +19,8 @@ import { getOccurrenceName } from './festivalNames';
 import type { TextContext } from './textContext';
 
 const PAKSHA_LENGTH = 15;
+/** A month, and the days beyond it that its festival rules examine. */
+const PRELOAD_DAY_COUNT = 38;
 
 /** What the month grid shows for one date. */
 export interface DayCell {
@@ -70,4 +79,19 @@ export function createMonthCells(
         return [date, createCell(date, dayEntries, context, names)];
       }),
   );
+}
+
+/** Fills the calendar's caches of Sun and Moon positions, which are most of the cost of a new month. */
+export function* preloadAdjacentMonths(
+  monthStart: string,
+  location: Location,
+): Steps<void> {
+  const monthEnd = getMonthEnd(monthStart);
+  for (let offset = 1; offset <= PRELOAD_DAY_COUNT; offset++) {
+    const dates = [addDays(monthEnd, offset), addDays(monthStart, -offset)];
+    for (const date of dates.filter(isSupportedDate)) {
+      computeDaySummary(date, location);
+      yield;
+    }
+  }
 }

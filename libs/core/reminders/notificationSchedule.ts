@@ -1,10 +1,10 @@
 import { DAY_MS } from '../../panchang/time/units';
 import type { TextContext } from '../festivals/textContext';
+import type { Steps } from '../runSteps';
 import type { ScheduledNotification } from '../services';
 import { isDailyReminder, type Reminder } from './reminder';
 import { generateReminderEvents, type ReminderEvent } from './reminderEvents';
 import { describeReminderEvent, getEventTitle } from './reminderTexts';
-import type { Steps } from './runSteps';
 
 /** Notifee's limit on Android. iOS keeps 64. */
 export const MAX_NOTIFICATION_COUNT = 50;

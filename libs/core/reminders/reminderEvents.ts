@@ -182,16 +182,38 @@ export function* generateReminderEvents(
   }
 }
 
+function findFirstOrLast(
+  events: Iterable<ReminderEvent>,
+  isMatch: (event: ReminderEvent) => boolean,
+): ReminderEvent {
+  const skippedEvents: ReminderEvent[] = [];
+  for (const event of events) {
+    if (isMatch(event)) return event;
+    skippedEvents.push(event);
+  }
+  return skippedEvents[skippedEvents.length - 1];
+}
+
 /** Returns the next event to fire, or else the last one, whose `fireAt` has passed. */
 export function getCurrentEvent(
   reminder: Reminder,
   location: Location,
   nowMs: number,
 ): ReminderEvent {
-  const passedEvents: ReminderEvent[] = [];
-  for (const event of generateReminderEvents(reminder, location, nowMs)) {
-    if (event.fireAt > nowMs) return event;
-    passedEvents.push(event);
-  }
-  return passedEvents[passedEvents.length - 1];
+  return findFirstOrLast(
+    generateReminderEvents(reminder, location, nowMs),
+    ({ fireAt }) => fireAt > nowMs,
+  );
+}
+
+/** Returns the first event that has not ended, even if it was already announced, or else the last one. */
+export function getUpcomingEvent(
+  reminder: Reminder,
+  location: Location,
+  nowMs: number,
+): ReminderEvent {
+  return findFirstOrLast(
+    generateReminderEvents(reminder, location, nowMs),
+    ({ start, end }) => getEpochMs(end ?? start) > nowMs,
+  );
 }

@@ -1,6 +1,7 @@
 import type { Location } from '../../panchang';
+import { getEpochMs } from '../format/formatters';
 import type { Reminder } from './reminder';
-import { getCurrentEvent } from './reminderEvents';
+import { getUpcomingEvent } from './reminderEvents';
 
 const GROUPS = ['festivals', 'daily', 'own'] as const;
 type ReminderGroup = (typeof GROUPS)[number];
@@ -17,7 +18,7 @@ export function getReminderGroup({ kind }: Reminder): ReminderGroup {
   return GROUPS_BY_KIND[kind];
 }
 
-/** Orders by group, then by the next notification. Passed reminders end their group. */
+/** Orders by group, then by the upcoming event. A reminder without one ends its group. */
 export function sortReminders(
   reminders: readonly Reminder[],
   location: Location,
@@ -25,11 +26,12 @@ export function sortReminders(
 ): Reminder[] {
   return reminders
     .map(reminder => {
-      const { fireAt } = getCurrentEvent(reminder, location, nowMs);
+      const { start, end } = getUpcomingEvent(reminder, location, nowMs);
+      const hasEnded = getEpochMs(end ?? start) <= nowMs;
       return {
         reminder,
         groupIndex: GROUPS.indexOf(getReminderGroup(reminder)),
-        sortKey: fireAt > nowMs ? fireAt : Number.MAX_SAFE_INTEGER,
+        sortKey: hasEnded ? Number.MAX_SAFE_INTEGER : getEpochMs(start),
       };
     })
     .sort(

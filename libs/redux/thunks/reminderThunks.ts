@@ -4,7 +4,7 @@ import type { City } from '../../core/cities';
 import { createTextContext } from '../../core/festivals/textContext';
 import { computeNotificationSchedule } from '../../core/reminders/notificationSchedule';
 import type { Reminder } from '../../core/reminders/reminder';
-import { runSteps } from '../../core/reminders/runSteps';
+import { runSteps } from '../../core/runSteps';
 import type { Language } from '../../core/services';
 import type { AppThunk } from '../store';
 

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { Button } from '../../../libs/components/Button/Button';
@@ -11,12 +11,16 @@ import {
   getMonthEnd,
   getMonthStart,
 } from '../../../libs/core/calendar/monthWeeks';
-import { createMonthCells } from '../../../libs/core/festivals/monthCells';
+import {
+  createMonthCells,
+  preloadAdjacentMonths,
+} from '../../../libs/core/festivals/monthCells';
 import { useTextContext } from '../../../libs/core/festivals/useTextContext';
 import { useCalendarNames } from '../../../libs/core/hooks/useCalendarNames';
 import { useToday } from '../../../libs/core/hooks/useClock';
 import { useProfile } from '../../../libs/core/hooks/useProfile';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
+import { runSteps } from '../../../libs/core/runSteps';
 import { computeDaySummary } from '../../../libs/panchang';
 import type { RootParams } from '../../navigation/routes';
 import { CalendarDay } from './CalendarDay';
@@ -45,6 +49,13 @@ export function MonthCalendarScreen({
       tradition,
     ),
   );
+
+  useEffect(() => {
+    const timer = setTimeout(() =>
+      runSteps(preloadAdjacentMonths(monthStart, city)),
+    );
+    return () => clearTimeout(timer);
+  }, [monthStart, city]);
 
   const selectDate = useCallback(
     (date: string) => {

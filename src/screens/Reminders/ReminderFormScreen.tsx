@@ -13,7 +13,10 @@ import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
 import { useCurrentMinute, useToday } from '../../../libs/core/hooks/useClock';
 import { useProfile } from '../../../libs/core/hooks/useProfile';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
-import { getCurrentEvent } from '../../../libs/core/reminders/reminderEvents';
+import {
+  getCurrentEvent,
+  getUpcomingEvent,
+} from '../../../libs/core/reminders/reminderEvents';
 import {
   convertToFormValues,
   convertToReminder,
@@ -109,7 +112,10 @@ export function ReminderFormScreen({
       {kind === 'custom' ? (
         <CustomTimeFields control={control} />
       ) : (
-        <YearlyTithiFields control={control} nextDate={event?.date} />
+        <YearlyTithiFields
+          control={control}
+          nextDate={draft && getUpcomingEvent(draft, city, nowMs).date}
+        />
       )}
       <LeadField
         leadMinutes={lead.field.value}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { Badge } from '../../../libs/components/Chip/Badge';
 import { Toggle } from '../../../libs/components/Form/Toggle';
@@ -9,8 +9,9 @@ import {
 } from '../../../libs/components/List/SwipeToDelete';
 import { Sheet } from '../../../libs/components/Sheet/Sheet';
 import { useTextContext } from '../../../libs/core/festivals/useTextContext';
-import { useToday } from '../../../libs/core/hooks/useClock';
+import { useCurrentMinute, useToday } from '../../../libs/core/hooks/useClock';
 import type { Reminder } from '../../../libs/core/reminders/reminder';
+import { getUpcomingEvent } from '../../../libs/core/reminders/reminderEvents';
 import {
   describeReminderEvent,
   describeRule,
@@ -29,14 +30,19 @@ export function ReminderRow({
   reminder: Reminder;
 }): ReactElement {
   const context = useTextContext();
-  const { t } = context;
+  const { t, city } = context;
   const { isLargeText } = useTheme();
   const navigation = useAppNavigation();
   const { saveReminder, disableReminder, deleteReminder } =
     useReminderActions();
   const deleteAction = useDeleteAction(() => deleteReminder(reminder));
   const today = useToday();
-  const { event, hasPassed } = useCurrentEvent(reminder);
+  const nowMs = useCurrentMinute();
+  const event = useMemo(
+    () => getUpcomingEvent(reminder, city, nowMs),
+    [reminder, city, nowMs],
+  );
+  const { hasPassed } = useCurrentEvent(reminder);
   const [editedReminder, setEditedReminder] = useState<Reminder | null>(null);
   const closeEditor = (): void => setEditedReminder(null);
   const title = getEventTitle(event, context);

@@ -19,7 +19,7 @@ const ENTRY_METHODS = ['byTithi', 'byDate'] as const;
 interface YearlyTithiFieldsProps {
   control: Control<ReminderFormValues>;
   /** The next date of the chosen tithi. */
-  nextDate: string | undefined;
+  nextDate: string | null;
 }
 
 export function YearlyTithiFields({

@@ -1,7 +1,7 @@
 import { createProfile } from '../../../../dev/testing/profiles';
 import { createCalendarNames } from '../../format/calendarNames';
 import { getFestival } from '../catalog';
-import { createMonthCells } from '../monthCells';
+import { createMonthCells, preloadAdjacentMonths } from '../monthCells';
 import { createTextContext } from '../textContext';
 
 function createCells(monthStart: string) {
@@ -29,5 +29,14 @@ test.each(['1901-01-01', '2100-12-01'])(
   'the month from %s, at the edge of the calendar, has all its cells',
   monthStart => {
     expect(Object.keys(createCells(monthStart))).toHaveLength(31);
+  },
+);
+
+test.each(['1901-01-01', '2100-12-01'])(
+  'preloading around %s stays within the calendar',
+  monthStart => {
+    const steps = preloadAdjacentMonths(monthStart, createProfile().city);
+
+    expect(() => [...steps]).not.toThrow();
   },
 );
