@@ -9,7 +9,11 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 
-import type { Files, StoredFile } from '../../libs/core/services';
+import type {
+  DownloadRequest,
+  Files,
+  StoredFile,
+} from '../../libs/core/services';
 import { resolveFilePath } from './filePath';
 
 const DOWNLOAD_DIRECTORY = `${DocumentDirectoryPath}/downloads`;
@@ -36,28 +40,48 @@ function describeFile(fileName: string, sizeBytes: number): StoredFile {
   };
 }
 
+function transferFile(
+  { url, fileName, onProgress }: DownloadRequest,
+  path: string,
+): Promise<{
+  statusCode: number;
+  bytesWritten: number;
+  expectedBytes: number;
+}> {
+  let expectedBytes = 0;
+  return new Promise((resolve, reject) => {
+    downloadFile({
+      fromUrl: url,
+      toFile: path,
+      connectionTimeout: NETWORK_TIMEOUT_MS,
+      readTimeout: NETWORK_TIMEOUT_MS,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      begin: response => {
+        expectedBytes = response.contentLength;
+      },
+      progress: progress => {
+        if (progress.contentLength > 0) {
+          onProgress?.(progress.bytesWritten / progress.contentLength);
+        }
+      },
+      // On iOS, a transfer that is interrupted but could resume never settles the library's promise.
+      resumable: () =>
+        reject(new Error(`download of ${fileName} was interrupted`)),
+    }).promise.then(result => resolve({ ...result, expectedBytes }), reject);
+  });
+}
+
 export const nativeFiles: Files = {
-  async download({ url, fileName, onProgress }) {
+  async download(request) {
+    const { fileName } = request;
     const path = resolveFilePath(DOWNLOAD_DIRECTORY, fileName);
     downloadCount += 1;
     const partialPath = `${CachesDirectoryPath}/${fileName}.${downloadCount}.partial`;
-    let expectedBytes = 0;
     try {
-      const { statusCode, bytesWritten } = await downloadFile({
-        fromUrl: url,
-        toFile: partialPath,
-        connectionTimeout: NETWORK_TIMEOUT_MS,
-        readTimeout: NETWORK_TIMEOUT_MS,
-        progressInterval: PROGRESS_INTERVAL_MS,
-        begin: response => {
-          expectedBytes = response.contentLength;
-        },
-        progress: progress => {
-          if (progress.contentLength > 0) {
-            onProgress?.(progress.bytesWritten / progress.contentLength);
-          }
-        },
-      }).promise;
+      const { statusCode, bytesWritten, expectedBytes } = await transferFile(
+        request,
+        partialPath,
+      );
       // downloadFile resolves for any HTTP status.
       if (statusCode !== 200) {
         return { status: 'httpError', statusCode };

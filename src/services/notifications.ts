@@ -7,6 +7,7 @@ import notifee, {
   TriggerType,
   type NotificationSettings,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 import type {
   NotificationPermission,
@@ -31,6 +32,13 @@ async function canScheduleExactAlarms(): Promise<boolean> {
   return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
+/** On Android, Notifee renders titles and bodies as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
+    : text;
+}
+
 async function createTrigger(
   { id, title, body, fireAt, data }: ScheduledNotification,
   alarmType: AlarmType,
@@ -38,15 +46,17 @@ async function createTrigger(
   await notifee.createTriggerNotification(
     {
       id,
-      title,
-      body,
+      title: escapeText(title),
+      body: escapeText(body),
       data,
       android: {
         channelId: CHANNEL_ID,
         smallIcon: 'ic_notification',
         color: ICON_COLOR,
         pressAction: { id: 'default' },
-        style: body ? { type: AndroidStyle.BIGTEXT, text: body } : undefined,
+        style: body
+          ? { type: AndroidStyle.BIGTEXT, text: escapeText(body) }
+          : undefined,
       },
       ios: { sound: 'default' },
     },

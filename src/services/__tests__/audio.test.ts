@@ -12,6 +12,7 @@ jest.mock('expo-audio', () => ({
     replace: jest.fn(),
     seekTo: jest.fn(),
     setActiveForLockScreen: jest.fn(),
+    updateLockScreenMetadata: jest.fn(),
   })),
 }));
 
@@ -51,10 +52,67 @@ test('loading enables background playback with lock-screen controls', async () =
     playsInSilentMode: true,
     interruptionMode: 'doNotMix',
   });
-  expect(expoPlayer.setActiveForLockScreen).toHaveBeenCalledWith(true, {
-    title: 'Gayatri',
+  expect(expoPlayer.setActiveForLockScreen).toHaveBeenCalledWith(
+    true,
+    { title: 'Gayatri', artist: 'Udaya' },
+    expect.objectContaining({ isLiveStream: false }),
+  );
+});
+
+test('the audio session stays active between tracks', async () => {
+  await loadPlayer();
+
+  expect(createAudioPlayer.mock.lastCall[1].keepAudioSessionActive).toBe(true);
+});
+
+test('a second track retitles the lock-screen controls without activating them again', async () => {
+  const { player, expoPlayer } = await loadPlayer();
+
+  await player.load(OM);
+
+  expect(expoPlayer.setActiveForLockScreen).toHaveBeenCalledTimes(1);
+  expect(expoPlayer.updateLockScreenMetadata).toHaveBeenCalledWith({
+    title: 'Om',
     artist: 'Udaya',
   });
+});
+
+test('a track after a stop activates the lock-screen controls again', async () => {
+  const { player, expoPlayer } = await loadPlayer();
+  player.stop();
+
+  await player.load(OM);
+
+  expect(expoPlayer.setActiveForLockScreen).toHaveBeenCalledTimes(2);
+});
+
+test('a seek is exact', async () => {
+  const { player, expoPlayer } = await loadPlayer();
+
+  await player.seek(4.5);
+
+  expect(expoPlayer.seekTo).toHaveBeenCalledWith(4.5, 0, 0);
+});
+
+test('a refused audio session is reported as an error event', async () => {
+  const { player, expoPlayer, statuses } = await loadPlayer();
+  expoPlayer.play.mockImplementation(() => {
+    throw new Error('Session activation failed');
+  });
+
+  player.play();
+
+  expect(statuses).toMatchObject([
+    { error: 'Error: Session activation failed' },
+  ]);
+});
+
+test.each([NaN, -0.04])('position %d is reported as 0', async currentTime => {
+  const { statuses, emitStatus } = await loadPlayer();
+
+  emitStatus({ currentTime });
+
+  expect(statuses[0].positionSec).toBe(0);
 });
 
 test('a second track reuses the player, paused and without looping', async () => {

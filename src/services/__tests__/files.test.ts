@@ -98,6 +98,15 @@ test('a lost connection keeps the earlier download and no partial file', async (
   expect([...mockSizesByPath]).toEqual([['/documents/downloads/om.m4a', 400]]);
 });
 
+test('an interruption that iOS reports only as resumable rejects', async () => {
+  downloadFile.mockImplementation(({ resumable }) => {
+    resumable();
+    return { promise: new Promise(() => {}) };
+  });
+
+  await expect(nativeFiles.download(REQUEST)).rejects.toThrow('interrupted');
+});
+
 test('a second download replaces the file', async () => {
   mockSizesByPath.set('/documents/downloads/om.m4a', 7);
 

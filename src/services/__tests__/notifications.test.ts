@@ -3,6 +3,7 @@ import notifee, {
   AndroidNotificationSetting,
   AuthorizationStatus,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 import { createNativeNotifications } from '../notifications';
 
@@ -130,4 +131,19 @@ test('cancelling also removes a schedule that is still being applied', async () 
   ]);
 
   expect(pendingById.size).toBe(0);
+});
+
+test.each([
+  ['android', 'Puja &lt;Maa &amp; Papa>'],
+  ['ios', 'Puja <Maa & Papa>'],
+])('on %s, markup in a title stays text', async (platform, expected) => {
+  const platformMock = jest.replaceProperty(Platform, 'OS', platform);
+
+  await createNativeNotifications().replaceScheduled(
+    [{ ...createReminder('a'), title: 'Puja <Maa & Papa>' }],
+    'Reminders',
+  );
+  platformMock.restore();
+
+  expect(pendingById.get('a').notification.title).toBe(expected);
 });
