@@ -76,6 +76,34 @@ test('a purchase that never reached the server is verified at the next launch', 
   await expect(getVisibleText(page, /^Free trial until/)).toBeVisible();
 });
 
+test('Premium survives Delete all my data without a restore', async ({
+  page,
+}) => {
+  await openApp(page);
+  await press(page, 'Settings');
+  await press(page, 'Explore');
+  await press(page, 'Start 7-day free trial');
+  await expect(getVisibleText(page, /^Free trial until/)).toBeVisible();
+  await page.route('**/subscription/receipt', route => route.abort());
+
+  await press(page, 'Delete all my data');
+  await press(page, 'Delete everything');
+  await press(page, 'Begin');
+  await page.getByRole('searchbox').fill('London');
+  await page.getByRole('button', { name: 'London' }).first().click();
+  await press(page, 'Continue');
+  await expect(
+    getVisibleText(page, 'Which calendar does your family follow?'),
+  ).toBeVisible();
+  await press(page, 'Continue');
+  await press(page, 'See my day');
+
+  await press(page, 'Settings');
+  await expect(getVisibleText(page, /^Free trial until/)).toBeVisible();
+  await pressPremiumTrack(page);
+  await expectAudioToAdvance(page);
+});
+
 test('the server’s 403 opens the Paywall when the phone wrongly holds premium', async ({
   page,
 }) => {

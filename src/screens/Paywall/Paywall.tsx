@@ -81,6 +81,11 @@ const styles = StyleSheet.create({
   screen: { backgroundColor: SKY_PALETTES.sunrise.ground },
   content: { flexGrow: 1 },
   scene: { flexGrow: 1 },
-  titles: { marginTop: -12, paddingHorizontal: SCREEN_MARGIN },
+  // The titles overlap the header's buttons, and must not take their touches.
+  titles: {
+    marginTop: -12,
+    paddingHorizontal: SCREEN_MARGIN,
+    pointerEvents: 'none',
+  },
   ground: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
 });

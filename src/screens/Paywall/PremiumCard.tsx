@@ -16,7 +16,7 @@ export function PremiumCard(): ReactElement {
   const { isLargeText } = useTheme();
   const navigation = useAppNavigation();
   const { state, date, openStorePage } = useSubscriptionSummary();
-  const isPremium = isPremiumState(state);
+  const isSubscribed = state === 'renewalDue' || isPremiumState(state);
   return (
     <ArtworkBackground gradient="night" style={styles.card}>
       <Art name="motif-sunrise" size={48} />
@@ -29,12 +29,12 @@ export function PremiumCard(): ReactElement {
         </AppText>
       </View>
       <Button
-        label={t(`premium.settings.${isPremium ? 'manage' : 'explore'}`)}
+        label={t(`premium.settings.${isSubscribed ? 'manage' : 'explore'}`)}
         variant="artwork"
         isSmall
         style={isLargeText && styles.wideButton}
         onPress={
-          isPremium ? openStorePage : () => navigation.navigate('Paywall')
+          isSubscribed ? openStorePage : () => navigation.navigate('Paywall')
         }
       />
     </ArtworkBackground>

@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { subscriptionApi } from '../../../libs/api/subscriptionApi';
 import { useShowToast } from '../../../libs/components/Feedback/ToastHost';
 import { IconBox } from '../../../libs/components/Icon/IconBox';
 import { ListCard } from '../../../libs/components/List/ListCard';
 import { ListRow } from '../../../libs/components/List/ListRow';
 import { SectionHeader } from '../../../libs/components/List/SectionHeader';
+import { isRenewingState } from '../../../libs/core/subscription/subscription';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import { restorePurchases } from '../../../libs/redux/thunks/subscriptionThunks';
 import { useSubscriptionSummary } from './useSubscriptionSummary';
@@ -41,22 +43,35 @@ export function SubscriptionSection(): ReactElement {
   const isAwaitingVerification = useAppSelector(
     ({ subscription }) => subscription.hasUnverifiedPurchase,
   );
-  const willRenew = state === 'trial' || state === 'active';
+  const hasNextPayment = state !== 'renewalDue' && isRenewingState(state);
+  const { data: offer } = subscriptionApi.useGetOfferQuery(undefined, {
+    skip: !hasNextPayment,
+  });
+
+  function getDetail(): string {
+    if (isAwaitingVerification && state === 'free') {
+      return t('premium.outcomes.unverified.title');
+    }
+    if (hasNextPayment && offer) {
+      const price = t(`premium.price.${offer.period}`, {
+        amount: offer.displayPrice,
+      });
+      return t('premium.settings.renewal', { date, price });
+    }
+    return t(`premium.states.${state}.detail`, { date });
+  }
+
   return (
     <>
       <SectionHeader title={t('premium.settings.title')} isSubtle />
       <ListCard>
         <ListRow
           title={t(`premium.states.${state}.name`)}
-          subtitle={
-            isAwaitingVerification && state === 'free'
-              ? t('premium.outcomes.unverified.title')
-              : t(`premium.states.${state}.detail`, { date })
-          }
+          subtitle={getDetail()}
           leading={<IconBox name="crown-outline" />}
         />
         <RestoreRow />
-        {willRenew && (
+        {(hasNextPayment || state === 'renewalDue') && (
           <ListRow
             title={t('premium.settings.cancel')}
             subtitle={t('premium.settings.cancelDetail')}

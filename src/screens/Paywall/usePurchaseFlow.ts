@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useShowToast } from '../../../libs/components/Feedback/ToastHost';
 import { useIsPremium } from '../../../libs/core/hooks/useIsPremium';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import {
@@ -20,7 +22,7 @@ type BillingAction = keyof typeof BILLING_ACTIONS;
 
 export interface PurchaseFlow {
   runningAction: BillingAction | null;
-  /** The result of the last action. */
+  /** The result of the last action, unless a toast has shown it. */
   outcome: BillingOutcome | null;
   hasUnverifiedPurchase: boolean;
   runAction: (action: BillingAction) => void;
@@ -28,7 +30,9 @@ export interface PurchaseFlow {
 
 /** Calls `onUnlock` once premium begins, whether through `runAction` or a purchase that arrives later. */
 export function usePurchaseFlow(onUnlock: () => void): PurchaseFlow {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const showToast = useShowToast();
   const isFocused = useIsFocused();
   const isPremium = useIsPremium();
   const hasUnverifiedPurchase = useAppSelector(
@@ -54,8 +58,20 @@ export function usePurchaseFlow(onUnlock: () => void): PurchaseFlow {
     }
     setRunningAction(action);
     setOutcome(null);
-    setOutcome(await dispatch(BILLING_ACTIONS[action]()));
+    const result = await dispatch(BILLING_ACTIONS[action]());
     setRunningAction(null);
+    if (
+      action === 'restore' &&
+      (result === 'not_found' || result === 'store_unavailable')
+    ) {
+      // Restore is at the top of the screen, from where the notice can be out of view.
+      showToast({
+        message: t(`premium.outcomes.${result}.message`),
+        isError: true,
+      });
+    } else {
+      setOutcome(result);
+    }
   }
 
   return { runningAction, outcome, hasUnverifiedPurchase, runAction };

@@ -7,6 +7,7 @@ import { useCity } from '../../../libs/core/hooks/useProfile';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
 import {
   getSubscriptionState,
+  isRenewalUnconfirmed,
   type SubscriptionState,
 } from '../../../libs/core/subscription/subscription';
 import { getCivilDate } from '../../../libs/panchang';
@@ -14,7 +15,8 @@ import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectSubscription } from '../../../libs/redux/reducers/subscriptionSlice';
 
 interface SubscriptionSummary {
-  state: SubscriptionState;
+  /** `renewalDue` replaces a renewing state whose payment date has passed without a status. */
+  state: SubscriptionState | 'renewalDue';
   /** The formatted date on which the period ends; empty when free. */
   date: string;
   /** Opens the store's page, the only place where a subscription can be changed or cancelled. */
@@ -29,7 +31,9 @@ export function useSubscriptionSummary(): SubscriptionSummary {
   const showToast = useShowToast();
   const subscription = useAppSelector(selectSubscription);
   const state = useClockValue(instantMs =>
-    getSubscriptionState(subscription, instantMs),
+    isRenewalUnconfirmed(subscription, instantMs)
+      ? 'renewalDue'
+      : getSubscriptionState(subscription, instantMs),
   );
   const today = useToday();
   const { periodEndsAt } = subscription;

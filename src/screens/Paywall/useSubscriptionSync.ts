@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useClockValue } from '../../../libs/core/hooks/useClock';
 import { useOnResume } from '../../../libs/core/hooks/useOnResume';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
-import { getSubscriptionState } from '../../../libs/core/subscription/subscription';
+import { isRenewalUnconfirmed } from '../../../libs/core/subscription/subscription';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import { refreshInstallStatus } from '../../../libs/redux/thunks/installThunks';
 import {
@@ -21,9 +21,8 @@ export function useSubscriptionSync(): void {
   const hasUnverifiedPurchase = useAppSelector(
     state => state.subscription.hasUnverifiedPurchase,
   );
-  const hasPeriodEnded = useClockValue(
-    instantMs =>
-      getSubscriptionState(subscription, instantMs) !== subscription.state,
+  const isRenewalDue = useClockValue(instantMs =>
+    isRenewalUnconfirmed(subscription, instantMs),
   );
 
   useOnResume(() => dispatch(syncPurchases()));
@@ -45,8 +44,8 @@ export function useSubscriptionSync(): void {
 
   // Only the server knows whether the store has renewed the period.
   useEffect(() => {
-    if (hasPeriodEnded) {
+    if (isRenewalDue) {
       dispatch(refreshInstallStatus());
     }
-  }, [dispatch, hasPeriodEnded]);
+  }, [dispatch, isRenewalDue]);
 }

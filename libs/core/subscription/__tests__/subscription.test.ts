@@ -17,12 +17,20 @@ test.each([
   expect(hasPremium(subscription, PERIOD_END_MS - 1)).toBe(expected);
 });
 
-test.each(['trial', 'active', 'cancelled'] as const)(
-  '%s expires when the period ends',
+test('a cancelled subscription expires when the period ends', () => {
+  const subscription = createSubscription('cancelled', PERIOD_ENDS_AT);
+
+  expect(getSubscriptionState(subscription, PERIOD_END_MS)).toBe('expired');
+});
+
+test.each(['trial', 'active'] as const)(
+  'an unconfirmed renewal keeps the state %s for three days',
   state => {
     const subscription = createSubscription(state, PERIOD_ENDS_AT);
+    const graceEndMs = Date.parse('2027-02-04T00:00:00Z');
 
-    expect(getSubscriptionState(subscription, PERIOD_END_MS)).toBe('expired');
+    expect(getSubscriptionState(subscription, graceEndMs - 1)).toBe(state);
+    expect(getSubscriptionState(subscription, graceEndMs)).toBe('expired');
   },
 );
 

@@ -61,6 +61,15 @@ test('a failed purchase is explained, and a dismissed one is not', async () => {
   expect(screen.getByText(START_TRIAL)).toBeOnTheScreen();
 });
 
+test('Restore without a subscription says so in a toast', async () => {
+  await openPaywall();
+
+  await press('Restore');
+
+  expect(screen.getByText(/no current Udaya subscription/)).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing to restore')).toBeNull();
+});
+
 test('a pending purchase plays the track once it is approved', async () => {
   const { services } = await openPaywall();
   services.billing.purchaseOutcome = 'pending';

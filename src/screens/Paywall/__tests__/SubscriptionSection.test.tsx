@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createTestServices } from '../../../../dev/testing/createTestServices';
 import {
   createSubscription,
   mockListenServer,
@@ -12,14 +13,17 @@ import {
 import { PremiumCard } from '../PremiumCard';
 import { SubscriptionSection } from '../SubscriptionSection';
 
-function renderSettings(subscription: Subscription) {
+function renderSettings(
+  subscription: Subscription,
+  services = createTestServices(),
+) {
   mockListenServer(subscription);
   return renderWithProviders(
     <>
       <PremiumCard />
       <SubscriptionSection />
     </>,
-    { slices: { subscription: { subscription } } },
+    { services, slices: { subscription: { subscription } } },
   );
 }
 
@@ -35,13 +39,19 @@ test.each([
   [
     'Free trial',
     createSubscription('trial'),
-    'First payment on 18 January',
+    'Renews 18 January at $4.99 a month',
     true,
   ],
   [
     'Premium',
     createSubscription('active', '2028-01-05T15:00:00Z'),
-    'Next payment on 5 Jan 2028',
+    'Renews 5 Jan 2028 at $4.99 a month',
+    true,
+  ],
+  [
+    'Renewal due',
+    createSubscription('active', '2027-01-04T15:00:00Z'),
+    'Connect to confirm the payment due on 4 January',
     true,
   ],
   [
@@ -62,17 +72,30 @@ test.each([
     await renderSettings(subscription);
 
     expect(screen.getByText(name)).toBeVisible();
-    expect(screen.getByText(detail)).toBeVisible();
+    expect(await screen.findByText(detail)).toBeVisible();
     expect(screen.queryAllByText('Cancel subscription')).toHaveLength(
       canCancel ? 1 : 0,
     );
   },
 );
 
+test('the renewal date is shown without a price while the store is unreachable', async () => {
+  const services = createTestServices();
+  jest
+    .spyOn(services.billing, 'getOffer')
+    .mockRejectedValue(new Error('store connection is unavailable'));
+
+  await renderSettings(createSubscription('trial'), services);
+
+  expect(await screen.findByText('First payment on 18 January')).toBeVisible();
+});
+
 test('Cancel opens the store’s page', async () => {
   const { services } = await renderSettings(createSubscription('trial'));
 
-  fireEvent.press(screen.getByText('Cancel subscription'));
+  await act(async () =>
+    fireEvent.press(screen.getByText('Cancel subscription')),
+  );
 
   expect(services.device.openedUrls).toEqual([
     services.billing.getCancelInfo().url,
