@@ -55,6 +55,19 @@ test('a loop of 11 stops after its last repetition', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('a loop that began as a stream continues offline', async ({ page }) => {
+  await playGayatri(page);
+  await press(page, '108 times', 'radio');
+  await expect(getVisibleLabel(page, 'Saved. Remove download')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await press(page, 'Forward 10 seconds');
+  await press(page, 'Forward 10 seconds');
+
+  await expect(getVisibleLabel(page, 'Repetition 2 of 108')).toBeVisible();
+  await expectAudioToAdvance(page);
+});
+
 test('a download plays offline after a restart, and can be deleted', async ({
   page,
 }) => {

@@ -1,3 +1,17 @@
+import type { TFunction } from 'i18next';
+
+import type { Track } from './catalog';
+
+/** "Mantra", or "Gita 2.47" for a Gita minute. */
+export function formatTrackCategory(
+  t: TFunction,
+  { category, verseRef }: Track,
+): string {
+  return verseRef
+    ? t('listen.verse', { verseRef })
+    : t(`listen.categories.${category}`);
+}
+
 /** "9:42" */
 export function formatTrackTime(timeSec: number): string {
   const totalSeconds = Math.floor(timeSec);

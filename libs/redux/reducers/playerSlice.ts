@@ -93,6 +93,9 @@ export const playerSlice = createSlice({
       state.loadId = null;
       changePlayback(state, { phase: 'paused' });
     },
+    sourceUnloaded(state) {
+      changePlayback(state, { phase: 'paused', isSourceLoaded: false });
+    },
     playbackFailed(state, { payload }: PayloadAction<PlaybackFailure>) {
       state.loadId = null;
       state.failure = payload;
@@ -148,6 +151,7 @@ export const {
   sourceLoaded,
   playbackResumed,
   playbackPaused,
+  sourceUnloaded,
   playbackFailed,
   failureShown,
   playbackClosed,

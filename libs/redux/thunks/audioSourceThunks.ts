@@ -15,7 +15,7 @@ import {
 } from '../reducers/playerSlice';
 import { selectProfile } from '../reducers/profileSlice';
 import type { AppThunk, RootState } from '../store';
-import { refreshCatalog } from './libraryThunks';
+import { downloadTrack, refreshCatalog } from './libraryThunks';
 import { locateAudio } from './trackAccessThunks';
 
 /** A seek stops this far before the end, so that the player itself completes the repetition. */
@@ -41,12 +41,21 @@ export function recordListening(): AppThunk {
   };
 }
 
-/** Makes the player loop during every repetition but the last. */
+/**
+ * Makes the player loop during every repetition but the last. A looping stream is requested again
+ * for each repetition, so its track is downloaded, and playback then moves to the file.
+ */
 export function updateLooping(): AppThunk {
-  return (_dispatch, getState, { services }) => {
+  return (dispatch, getState, { services }) => {
     const { playback } = getState().player;
-    if (playback?.isSourceLoaded) {
-      services.audio.setLooping(hasNextRepetition(playback));
+    if (!playback?.isSourceLoaded) {
+      return;
+    }
+    const isLooping = hasNextRepetition(playback);
+    services.audio.setLooping(isLooping);
+    if (isLooping && playback.isStreaming && !canSwitchToDownload(getState())) {
+      // After a failure the stream continues, and the next repetition retries.
+      dispatch(downloadTrack(playback.track));
     }
   };
 }

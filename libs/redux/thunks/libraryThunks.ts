@@ -1,5 +1,6 @@
 import type { ApiErrorCode } from '../../api/apiError';
 import { tracksApi } from '../../api/tracksApi';
+import { hasNextRepetition } from '../../core/playback/playback';
 import {
   catalogSchema,
   getNewestCatalog,
@@ -14,6 +15,7 @@ import {
   downloadsAdded,
   selectTrack,
 } from '../reducers/librarySlice';
+import { sourceUnloaded } from '../reducers/playerSlice';
 import type { AppThunk } from '../store';
 import { requestAudioUrl } from './trackAccessThunks';
 
@@ -80,10 +82,26 @@ export function downloadTrack(
   };
 }
 
+/** Pauses `trackId` if the player reads its file, or would download it again for a loop. */
+function releaseDownload(trackId: string): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const { playback } = getState().player;
+    if (
+      playback?.track.id === trackId &&
+      playback.isSourceLoaded &&
+      (!playback.isStreaming || hasNextRepetition(playback))
+    ) {
+      services.audio.stop();
+      dispatch(sourceUnloaded());
+    }
+  };
+}
+
 /** Resolves to false when the file could not be removed; it then stays listed. */
 export function deleteDownload(trackId: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
     const file = getState().library.downloads[trackId];
+    dispatch(releaseDownload(trackId));
     try {
       if (file) {
         await services.files.delete(file.fileName);

@@ -5,7 +5,7 @@ import {
   type QuickPickQueue,
 } from '../../core/playback/playback';
 import type { Track } from '../../core/tracks/catalog';
-import { MINUTE_MS } from '../../panchang/time/units';
+import { HOUR_MS, MINUTE_MS } from '../../panchang/time/units';
 import { selectTrack } from '../reducers/librarySlice';
 import {
   loopCountChanged,
@@ -25,6 +25,9 @@ import {
 } from './audioSourceThunks';
 import { findAccessError } from './trackAccessThunks';
 
+/** After a longer pause, a stream is loaded with a new session token, so that it cannot expire. */
+const MAX_STREAM_PAUSE_MS = HOUR_MS;
+
 /** Continues after a pause or a failure, or starts again after the last repetition. */
 export function resumePlayback(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { audio, clock } }) => {
@@ -37,9 +40,13 @@ export function resumePlayback(): AppThunk<Promise<void>> {
     }
     const track = selectTrack(getState(), playback.track.id) ?? playback.track;
     const isLocked = dispatch(findAccessError(track)) === 'premium_required';
+    const isStreamStale =
+      playback.isStreaming &&
+      clock.getTime() - playback.updatedAt > MAX_STREAM_PAUSE_MS;
     if (
       playback.isSourceLoaded &&
       !isLocked &&
+      !isStreamStale &&
       !canSwitchToDownload(getState())
     ) {
       dispatch(playbackResumed());

@@ -12,6 +12,7 @@ import { isRunning } from '../../../libs/core/playback/playback';
 import type { Track } from '../../../libs/core/tracks/catalog';
 import {
   formatFileSize,
+  formatTrackCategory,
   formatTrackTime,
 } from '../../../libs/core/tracks/trackFormat';
 import { getTrackArtwork } from '../../../libs/core/tracks/tracks';
@@ -44,9 +45,7 @@ export const TrackRow = memo(function TrackRow({
     false,
   );
   const details = [
-    track.verseRef
-      ? t('listen.verse', { verseRef: track.verseRef })
-      : t(`listen.categories.${track.category}`),
+    formatTrackCategory(t, track),
     formatTrackTime(track.durationSec),
     percent !== null && t('listen.downloads.progress', { percent }),
     file &&

@@ -9,6 +9,7 @@ import { useFormatters } from '../../../libs/core/hooks/useFormatters';
 import { useLanguage } from '../../../libs/core/hooks/useLanguage';
 import { getRemainingSec } from '../../../libs/core/playback/playback';
 import type { Track } from '../../../libs/core/tracks/catalog';
+import { formatTrackCategory } from '../../../libs/core/tracks/trackFormat';
 import { getLocalizedField } from '../../../libs/localization';
 import { MINUTE_MS } from '../../../libs/panchang/time/units';
 import { useAppDispatch } from '../../../libs/redux/hooks';
@@ -57,9 +58,6 @@ export function MalaView({ track, onOpenLyrics }: MalaViewProps): ReactElement {
   const addTrackToRoutine = useAddTrackToRoutine();
   const title = getLocalizedField(track, 'title', useLanguage());
   const queue = usePlaybackValue(playback => playback.queue, null);
-  const categoryName = track.verseRef
-    ? t('listen.verse', { verseRef: track.verseRef })
-    : t(`listen.categories.${track.category}`);
   return (
     <>
       <ScreenHeader
@@ -67,7 +65,9 @@ export function MalaView({ track, onOpenLyrics }: MalaViewProps): ReactElement {
         backIcon="chevron-down"
         center={
           <AppText variant="label" color="onArtworkSecondary" align="center">
-            {queue ? t(`listen.player.queues.${queue.slot}`) : categoryName}
+            {queue
+              ? t(`listen.player.queues.${queue.slot}`)
+              : formatTrackCategory(t, track)}
           </AppText>
         }
         actions={

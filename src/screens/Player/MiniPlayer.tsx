@@ -9,6 +9,7 @@ import { IconButton } from '../../../libs/components/Button/IconButton';
 import { Touchable } from '../../../libs/components/Touchable/Touchable';
 import { useLanguage } from '../../../libs/core/hooks/useLanguage';
 import type { Track } from '../../../libs/core/tracks/catalog';
+import { formatTrackCategory } from '../../../libs/core/tracks/trackFormat';
 import { getTrackArtwork } from '../../../libs/core/tracks/tracks';
 import { getLocalizedField } from '../../../libs/localization';
 import { useAppDispatch } from '../../../libs/redux/hooks';
@@ -46,8 +47,7 @@ function TrackBar({ track }: { track: Track }): ReactElement {
   const dispatch = useAppDispatch();
   const playToggle = usePlayToggle();
   const title = getLocalizedField(track, 'title', useLanguage());
-  const detail =
-    useRepetitionText() ?? t(`listen.categories.${track.category}`);
+  const detail = useRepetitionText() ?? formatTrackCategory(t, track);
   return (
     <ArtworkBackground gradient="night" style={styles.bar}>
       <Touchable

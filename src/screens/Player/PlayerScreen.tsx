@@ -7,17 +7,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LightStatusBar } from '../../../libs/components/Screen/LightStatusBar';
 import { getTrackArtwork } from '../../../libs/core/tracks/tracks';
 import { ARTWORK_GRADIENTS, SKY_PALETTES } from '../../../libs/styles';
+import { useAppNavigation } from '../../navigation/routes';
 import { LyricsView } from './LyricsView';
 import { MalaView } from './MalaView';
 import { usePlaybackValue } from './usePlaybackValue';
 
 export function PlayerScreen(): ReactElement | null {
+  const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
   const track = usePlaybackValue(playback => playback.track, null);
   const [isLyricsOpen, setIsLyricsOpen] = useState(false);
 
   // Going back, with the button or Android's gesture, first closes the lyrics.
-  usePreventRemove(isLyricsOpen, () => setIsLyricsOpen(false));
+  usePreventRemove(isLyricsOpen, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') {
+      setIsLyricsOpen(false);
+    } else {
+      navigation.dispatch(action);
+    }
+  });
 
   if (!track) {
     return null;

@@ -19,14 +19,17 @@ export function SeekBar(): ReactElement {
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const displayedSec = draggedSec ?? positionSec;
   const times = [displayedSec, Math.round(durationSec)].map(formatTrackTime);
+  const valueText = t('listen.player.positionValue', {
+    position: times[0],
+    duration: times[1],
+  });
   return (
     <View>
       <Slider
-        aria-label={t('listen.player.position')}
-        aria-valuetext={t('listen.player.positionValue', {
-          position: times[0],
-          duration: times[1],
-        })}
+        // Slider passes its props straight to the native view, which reads no aria- props.
+        accessibilityLabel={t('listen.player.position')}
+        accessibilityValue={{ text: valueText }}
+        aria-valuetext={valueText}
         value={displayedSec}
         maximumValue={durationSec}
         tapToSeek

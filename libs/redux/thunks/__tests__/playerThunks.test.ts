@@ -2,7 +2,7 @@ import {
   createSubscription,
   getTrack,
 } from '../../../../dev/testing/mockListenServer';
-import { downloadTrack } from '../libraryThunks';
+import { deleteDownload, downloadTrack } from '../libraryThunks';
 import {
   closePlayback,
   pausePlayback,
@@ -167,16 +167,70 @@ describe('downloaded tracks', () => {
     expect(store.getState().player.failure?.code).toBe('premium_required');
   });
 
-  test('a streaming loop moves to a new download at the next repetition', async () => {
+  test.each(['trial', 'active'] as const)(
+    'a premium download plays offline when the %s period renews',
+    async state => {
+      const subscription = createSubscription(state);
+      const { store, services, getPlayback } = await launchPlayer(subscription);
+      await store.dispatch(downloadTrack(premiumTrack));
+      services.connectivity.setOnline(false);
+      services.clock.setTime(subscription.periodEndsAt!);
+
+      await store.dispatch(playTrack(premiumTrack));
+
+      expect(getPlayback().phase).toBe('playing');
+    },
+  );
+
+  test('a track that plays once is not downloaded', async () => {
+    const { store, services, advanceAudio } = await launchPlayer();
+    await store.dispatch(playTrack(om));
+
+    await advanceAudio(om.durationSec);
+
+    expect(await services.files.list()).toEqual([]);
+  });
+
+  test('a streaming loop downloads its track, and moves to the file at the next repetition', async () => {
     const { store, services, advanceAudio, getPlayback } = await launchPlayer();
     await store.dispatch(playTrack(om));
     store.dispatch(setLoopCount(11));
-    await store.dispatch(downloadTrack(om));
+    await flushPromises();
 
     await advanceAudio(om.durationSec + 1);
 
     expect(services.audio.source?.uri).toMatch(/^file:/);
     expect(getPlayback()).toMatchObject({ completedCount: 1, positionSec: 1 });
+  });
+
+  test('a loop whose download failed keeps streaming and downloads again', async () => {
+    const { store, services, advanceAudio, getPlayback } = await launchPlayer();
+    jest
+      .spyOn(services.files, 'download')
+      .mockRejectedValueOnce(new Error('connection reset'));
+    await store.dispatch(playTrack(om));
+    store.dispatch(setLoopCount(11));
+    await flushPromises();
+
+    await advanceAudio(2 * om.durationSec + 1);
+
+    expect(getPlayback()).toMatchObject({
+      completedCount: 2,
+      isStreaming: false,
+    });
+  });
+
+  test('deleting the file that is playing pauses, and a resume streams from the same position', async () => {
+    const { store, advanceAudio, getPlayback } = await launchPlayer();
+    await store.dispatch(downloadTrack(om));
+    await store.dispatch(playTrack(om));
+    await advanceAudio(3);
+
+    await store.dispatch(deleteDownload(om.id));
+    expect(getPlayback().phase).toBe('paused');
+
+    await store.dispatch(resumePlayback());
+    expect(getPlayback()).toMatchObject({ isStreaming: true, positionSec: 3 });
   });
 
   test('a broken stream continues from the download without a failure', async () => {
@@ -191,3 +245,21 @@ describe('downloaded tracks', () => {
     expect(store.getState().player.failure).toBeNull();
   });
 });
+
+test.each([
+  [60, 0],
+  [24 * 3600, 1],
+])(
+  'a stream that was paused for %i s is loaded again %i times',
+  async (pauseSec, expectedLoadCount) => {
+    const { store, services } = await launchPlayer();
+    await store.dispatch(playTrack(om));
+    store.dispatch(pausePlayback());
+    services.clock.setTime(services.clock.getTime() + pauseSec * 1000);
+    const load = jest.spyOn(services.audio, 'load');
+
+    await store.dispatch(resumePlayback());
+
+    expect(load).toHaveBeenCalledTimes(expectedLoadCount);
+  },
+);
