@@ -6,9 +6,12 @@ import (
 	"io/fs"
 	"maps"
 	"slices"
+	"sync"
 
 	"udaya/server/internal/content"
 )
+
+const examplesPerTask = 500
 
 // ruleSource is an entry of content/safety/rules.json. Its lists name phrase sets.
 type ruleSource struct {
@@ -74,10 +77,24 @@ func (c *Classifier) readExamples(files fs.FS) ([]example, error) {
 			return nil, fmt.Errorf("safety/examples has unknown action %q", group.Action)
 		}
 		for _, text := range group.Messages {
-			examples = append(examples, example{c.extractFeatures(c.parseMessage(text)), group.Action})
+			examples = append(examples, example{text: text, action: group.Action})
 		}
 	}
+	c.addFeatures(examples)
 	return examples, err
+}
+
+// addFeatures sets the features of each example. It runs in parallel, since it is most of the loading time.
+func (c *Classifier) addFeatures(examples []example) {
+	var tasks sync.WaitGroup
+	for chunk := range slices.Chunk(examples, examplesPerTask) {
+		tasks.Go(func() {
+			for index := range chunk {
+				chunk[index].features = c.extractFeatures(c.parseMessage(chunk[index].text))
+			}
+		})
+	}
+	tasks.Wait()
 }
 
 func readReplies(files fs.FS) (map[Action]fixedReply, error) {

@@ -18,6 +18,7 @@ type actionScores [len(actions)]float64
 
 // example is a labelled message.
 type example struct {
+	text     string
 	features []string
 	action   Action
 }
