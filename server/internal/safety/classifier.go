@@ -35,7 +35,7 @@ type fixedReply struct {
 // Classifier applies the rules and the model of content/safety. It is safe for concurrent use.
 type Classifier struct {
 	normalizer normalizer
-	lexicon    lexicon
+	lexicon    *lexicon
 	// harmlessPhrases are idioms, such as "dying to know", whose words neither the rules nor the model see.
 	harmlessPhrases *phraseSet
 	// concepts are the phrase sets that the model uses as features.

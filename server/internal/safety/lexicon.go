@@ -1,34 +1,56 @@
 package safety
 
-import "udaya/server/internal/spelling"
+import (
+	"slices"
+
+	"udaya/server/internal/spelling"
+)
 
 // lexicon is an inverted index from the words of all patterns to the elements that list them.
 type lexicon struct {
-	elementsByKey, elementsByPrefix map[string][]*element
+	elementIDsByKey, elementIDsByPrefix map[string][]int
+	elementCount                        int
 }
 
-func newLexicon() lexicon {
-	return lexicon{elementsByKey: map[string][]*element{}, elementsByPrefix: map[string][]*element{}}
+// wordMatch records that an element lists the word at position.
+type wordMatch struct{ elementID, position int }
+
+func newLexicon() *lexicon {
+	return &lexicon{elementIDsByKey: map[string][]int{}, elementIDsByPrefix: map[string][]int{}}
 }
 
-func (l lexicon) addKey(key string, target *element) {
-	l.elementsByKey[key] = append(l.elementsByKey[key], target)
+func (l *lexicon) createElementID() int {
+	l.elementCount++
+	return l.elementCount
 }
 
-func (l lexicon) addPrefix(prefix string, target *element) {
-	l.elementsByPrefix[prefix] = append(l.elementsByPrefix[prefix], target)
+func (l *lexicon) addKey(key string, target *element) {
+	l.elementIDsByKey[key] = append(l.elementIDsByKey[key], target.id)
 }
 
-// findElements returns the elements that list word or a prefix of it, in either language.
-func (l lexicon) findElements(word string) []*element {
-	var elements []*element
-	for _, key := range []string{createEnglishKey(word), createHindiKey(word)} {
-		elements = append(elements, l.elementsByKey[key]...)
-		for length := 1; length <= len(key); length++ {
-			elements = append(elements, l.elementsByPrefix[key[:length]]...)
+func (l *lexicon) addPrefix(prefix string, target *element) {
+	l.elementIDsByPrefix[prefix] = append(l.elementIDsByPrefix[prefix], target.id)
+}
+
+// findMatches returns the elements that list one of words or a prefix of it, in either language, sorted by ID.
+func (l *lexicon) findMatches(words []string) []wordMatch {
+	const typicalMatchesPerWord = 32
+	matches := make([]wordMatch, 0, typicalMatchesPerWord*len(words))
+	addMatches := func(elementIDs []int, position int) {
+		for _, elementID := range elementIDs {
+			matches = append(matches, wordMatch{elementID, position})
 		}
 	}
-	return elements
+	for position, word := range words {
+		for _, key := range []string{createEnglishKey(word), createHindiKey(word)} {
+			addMatches(l.elementIDsByKey[key], position)
+			for length := 1; length <= len(key); length++ {
+				addMatches(l.elementIDsByPrefix[key[:length]], position)
+			}
+		}
+	}
+	slices.SortFunc(matches, func(first, second wordMatch) int { return first.elementID - second.elementID })
+	return matches
 }
 
 func createEnglishKey(word string) string {

@@ -7,35 +7,19 @@ import (
 	"udaya/server/internal/spelling"
 )
 
-// The initial capacities of the maps of a message. Growing them would take a fifth of the loading time.
-const (
-	typicalElementCount = 400
-	typicalSetCount     = 100
-)
-
 // span is the range of words from start up to, but excluding, end.
 type span struct{ start, end int }
 
 // message is a text that is being matched against phrase sets.
 type message struct {
 	words []string
-	// wordSpansByElement holds the words that each element lists, in order of position.
-	wordSpansByElement map[*element][]span
-	spansBySet         map[*phraseSet][]span
+	// wordMatches is sorted by elementID.
+	wordMatches []wordMatch
+	spansBySet  map[*phraseSet][]span
 }
 
-func newMessage(words []string, patternWords lexicon) *message {
-	m := &message{
-		words:              words,
-		wordSpansByElement: make(map[*element][]span, typicalElementCount),
-		spansBySet:         make(map[*phraseSet][]span, typicalSetCount),
-	}
-	for position, word := range words {
-		for _, target := range patternWords.findElements(word) {
-			m.wordSpansByElement[target] = append(m.wordSpansByElement[target], span{position, position + 1})
-		}
-	}
-	return m
+func newMessage(words []string, patternWords *lexicon) *message {
+	return &message{words: words, wordMatches: patternWords.findMatches(words), spansBySet: map[*phraseSet][]span{}}
 }
 
 // maskSet returns the words of m with every word of a match of set blanked, so that no pattern can use it.
@@ -94,7 +78,14 @@ func (m *message) findPattern(pattern []*element) []span {
 
 // findElement returns the matches of target in order of position.
 func (m *message) findElement(target *element) []span {
-	spans := slices.Clone(m.wordSpansByElement[target])
+	var spans []span
+	index, _ := slices.BinarySearchFunc(m.wordMatches, target.id, func(match wordMatch, id int) int { return match.elementID - id })
+	for _, match := range m.wordMatches[index:] {
+		if match.elementID != target.id {
+			break
+		}
+		spans = append(spans, span{match.position, match.position + 1})
+	}
 	for _, set := range target.sets {
 		spans = append(spans, m.findSet(set)...)
 	}

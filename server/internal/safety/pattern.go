@@ -25,6 +25,7 @@ type phraseSet struct {
 
 // element is one position of a pattern: any of its sets, or of the words and prefixes that the lexicon has for it.
 type element struct {
+	id         int
 	sets       []*phraseSet
 	isOptional bool
 	// maxGap is the number of other words that may precede the element.
@@ -36,7 +37,7 @@ type compiler struct {
 	sources map[string]phraseSetSource
 	// sets holds nil for a set that is being compiled.
 	sets    map[string]*phraseSet
-	lexicon lexicon
+	lexicon *lexicon
 }
 
 func (c compiler) compileSets(names []string) ([]*phraseSet, error) {
@@ -88,7 +89,7 @@ func (c compiler) compilePattern(text string, createKey func(string) string) ([]
 			maxGap = wordCount
 			continue
 		}
-		next := &element{maxGap: maxGap}
+		next := &element{id: c.lexicon.createElementID(), maxGap: maxGap}
 		field, next.isOptional = strings.CutSuffix(field, "?")
 		for alternative := range strings.SplitSeq(field, "|") {
 			if err := c.addAlternative(next, alternative, createKey); err != nil {
