@@ -23,7 +23,7 @@ function createSearchKey(text: string): string {
 
 const searchTextsByName = new Map<string, string>();
 
-/** Spaces are removed so that "karvachauth" matches, and a slash separates two names. */
+/** Holds each name from each of its words onwards, after a slash and without spaces: "/karvacaut/caut". */
 function createSearchText(occurrence: FestivalOccurrence): string {
   const { aliases, deityIds } = getFestival(occurrence.festivalId);
   const names = [
@@ -34,7 +34,13 @@ function createSearchText(occurrence: FestivalOccurrence): string {
       deity.nameHi,
     ]),
   ];
-  return createSearchKey(names.join('/')).replace(/ /g, '');
+  return names
+    .flatMap(name =>
+      createSearchKey(name)
+        .split(' ')
+        .map((_, index, words) => `/${words.slice(index).join('')}`),
+    )
+    .join('');
 }
 
 function getSearchText(occurrence: FestivalOccurrence): string {
@@ -45,16 +51,22 @@ function getSearchText(occurrence: FestivalOccurrence): string {
   return searchText;
 }
 
-/** Keeps the occurrences of the deity whose names, in either language, contain every word of `query`. */
+/**
+ * Keeps the occurrences of the deity whose names, in either language, contain every word of `query`.
+ * A match inside a word counts only if none starts a word, so that "rakhi" skips "Angaraki".
+ */
 export function filterFestivals(
   occurrences: readonly FestivalOccurrence[],
   { query, deityId }: FestivalFilter,
 ): FestivalOccurrence[] {
   const words = createSearchKey(query).split(' ').filter(Boolean);
-  return occurrences.filter(
-    occurrence =>
-      (deityId === null ||
-        getFestival(occurrence.festivalId).deityIds.includes(deityId)) &&
-      words.every(word => getSearchText(occurrence).includes(word)),
-  );
+  const listMatches = (prefix: string): FestivalOccurrence[] =>
+    occurrences.filter(
+      occurrence =>
+        (deityId === null ||
+          getFestival(occurrence.festivalId).deityIds.includes(deityId)) &&
+        words.every(word => getSearchText(occurrence).includes(prefix + word)),
+    );
+  const wordStartMatches = listMatches('/');
+  return wordStartMatches.length > 0 ? wordStartMatches : listMatches('');
 }

@@ -50,3 +50,15 @@ test('a deity keeps only its festivals', () => {
 test('a query and a deity apply together', () => {
   expect(listNames('navami', 'ram')).toEqual(['Ram Navami', 'Sita Navami']);
 });
+
+test('a match at the start of a word excludes matches inside a word', () => {
+  expect(listNames('rakhi')).toEqual(['Raksha Bandhan']);
+});
+
+test('a query that starts no word matches inside one', () => {
+  expect(listNames('वरात्रि')).toContain('Maha Shivaratri');
+});
+
+test('a spelling with other vowels finds only its festivals', () => {
+  expect(listNames('  DEEPAWALI ')).not.toContain('Amavasya');
+});
