@@ -26,7 +26,8 @@ import (
 )
 
 const (
-	waitTimeout  = time.Minute
+	// waitTimeout allows for a server process that trains its classifier on a busy machine.
+	waitTimeout  = 3 * time.Minute
 	pollInterval = 10 * time.Millisecond
 )
 
@@ -131,7 +132,7 @@ func ListenOnLoopback(t testing.TB) net.Listener {
 	return listener
 }
 
-// WaitUntil polls isSatisfied on the test's goroutine, and fails the test after a minute.
+// WaitUntil polls isSatisfied on the test's goroutine, and fails the test after waitTimeout.
 func WaitUntil(t testing.TB, description string, isSatisfied func() bool) {
 	t.Helper()
 	deadline := time.Now().Add(waitTimeout)
