@@ -114,6 +114,26 @@ test('a flight from Los Angeles to Sydney keeps the streak', async ({
   await expectStreak(page, 6);
 });
 
+test('viewing a city where it is still yesterday does not revive an ended streak', async ({
+  page,
+}) => {
+  await openApp(page, {
+    time: '2027-01-12T02:30:00Z',
+    profile: createProfile('Jaipur'),
+    slices: {
+      routine: createRoutineState([], {
+        countedDays: listEpochDays('2027-01-10', 5),
+      }),
+    },
+  });
+  await changeCity(page, 'Chicago');
+  await expectStreak(page, 5);
+
+  await changeCity(page, 'Jaipur');
+
+  await expectStreak(page, 0);
+});
+
 test('a japa round continues after a restart and completes the chosen item', async ({
   page,
 }) => {
