@@ -46,7 +46,7 @@ const LEFT_TRIANGLE: ChartCell = {
   outline: [[0, 0], [25, 25], [0, 50]],
   numberCenter: [20.5, 25],
   nameCenter: [9, 25],
-  rows: [createRow(8.5, 30, 2), createRow(8.5, 20, 2), createRow(9, 25, 2), createRow(5.5, 35, 1), createRow(5.5, 15, 1)],
+  rows: [createRow(8.5, 30.7, 2), createRow(8.5, 19.3, 2), createRow(9, 25, 2), createRow(5, 36.4, 1), createRow(5, 13.6, 1)],
 };
 // prettier-ignore
 const SQUARE: ChartCell = {

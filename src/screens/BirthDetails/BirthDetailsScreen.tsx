@@ -8,7 +8,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { Button } from '../../../libs/components/Button/Button';
 import { Note } from '../../../libs/components/Feedback/Note';
-import { useShowToast } from '../../../libs/components/Feedback/ToastHost';
 import { DiscardGuard } from '../../../libs/components/Form/DiscardGuard';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
@@ -36,7 +35,6 @@ export function BirthDetailsScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { clock, device } = useServices();
-  const showToast = useShowToast();
   const editedId = route.params?.birthDetailsId;
   const editedPerson = useAppSelector(state =>
     selectBirthDetails(state, editedId),
@@ -48,6 +46,7 @@ export function BirthDetailsScreen({
     resolver: zodResolver(createBirthFormSchema(clock)),
     defaultValues: getInitialValues(editedPerson),
   });
+  const hasErrors = Object.keys(formState.errors).length > 0;
   const [birthDate, birthTime, isTimeUnknown, city] = useWatch({
     control,
     name: ['birthDate', 'birthTime', 'isTimeUnknown', 'city'],
@@ -81,20 +80,20 @@ export function BirthDetailsScreen({
     setIsSaved(true);
   }
 
-  // On a small screen, a field's error can be out of view.
-  function reportErrors(): void {
-    Keyboard.dismiss();
-    showToast({ message: t('kundli.form.invalid'), isError: true });
-  }
-
   return (
     <Screen
       header={<ScreenHeader title={t('kundli.form.title')} />}
       footer={
-        <Button
-          label={t('kundli.form.save')}
-          onPress={handleSubmit(saveDetails, reportErrors)}
-        />
+        <>
+          {/* On a small screen, a field's error can be out of view. */}
+          {hasErrors && (
+            <Note isError isCentered text={t('kundli.form.invalid')} />
+          )}
+          <Button
+            label={t('kundli.form.save')}
+            onPress={handleSubmit(saveDetails, () => Keyboard.dismiss())}
+          />
+        </>
       }
     >
       <View style={styles.introduction}>

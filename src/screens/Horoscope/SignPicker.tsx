@@ -71,8 +71,8 @@ export function SignPicker({
   );
 }
 
-const useStyles = createThemedStyles(({ raisedSurface }) => ({
-  row: { flexDirection: 'row', gap: 10 },
+const useStyles = createThemedStyles(({ isLargeText, raisedSurface }) => ({
+  row: { flexDirection: 'row', gap: isLargeText ? 20 : 10 },
   sign: { minWidth: 56, alignItems: 'center', gap: 4 },
   disc: { ...raisedSurface, width: 52, height: 52 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '../../../libs/components/Card/Card';
 import { type Stat, StatRow } from '../../../libs/components/Card/StatRow';
@@ -11,8 +11,16 @@ import { describeMoon } from '../../../libs/core/kundli/kundliText';
 import type { KundliChart, MoonChange } from '../../../libs/panchang';
 import { RADII, useTheme } from '../../../libs/styles';
 
-/** Three title-sized values fit side by side up to this length. */
-const MAX_TITLE_LENGTH = 11;
+/** The width in dp that one character of a title-sized value needs, with its share of the margins. */
+const WIDTH_PER_CHARACTER = 12;
+
+/** Returns one row if all values fit in `windowWidth`, and otherwise gives the last its own row. */
+function groupStats(stats: Stat[], windowWidth: number): Stat[][] {
+  const characterCount = stats.map(({ value }) => value).join('').length;
+  return characterCount * WIDTH_PER_CHARACTER <= windowWidth
+    ? [stats]
+    : [stats.slice(0, -1), stats.slice(-1)];
+}
 
 interface ChartSummaryProps {
   chart: KundliChart;
@@ -26,31 +34,32 @@ export function ChartSummary({
 }: ChartSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
+  const { width } = useWindowDimensions();
   const { formatTime } = useFormatters(timeZone);
   const names = useCalendarNames();
   const moon = describeMoon(t, chart, names);
 
-  function createStat(label: string, value: string): Stat {
-    return {
-      label,
-      value,
-      variant: value.length > MAX_TITLE_LENGTH ? 'value' : 'title',
-    };
-  }
+  const hasAlternatives =
+    chart.moonSignChanges.length + chart.nakshatraChanges.length > 0;
+  const variant = hasAlternatives ? 'value' : 'title';
   const stats: Stat[] = [
     chart.ascendantIndex
-      ? createStat(
-          t('kundli.ascendant'),
-          names.getSignName(chart.ascendantIndex),
-        )
+      ? {
+          label: t('kundli.ascendant'),
+          value: names.getSignName(chart.ascendantIndex),
+          variant,
+        }
       : {
           label: t('kundli.ascendant'),
           value: t('kundli.needsBirthTime'),
           variant: 'bodySmall',
         },
-    createStat(t('kundli.moonSign'), moon.sign),
-    createStat(t('calendar.terms.nakshatra'), moon.nakshatra),
+    { label: t('kundli.moonSign'), value: moon.sign, variant },
+    { label: t('calendar.terms.nakshatra'), value: moon.nakshatra, variant },
   ];
+  const statRows = isLargeText
+    ? stats.map(stat => [stat])
+    : groupStats(stats, width);
 
   function describeChanges(
     changes: MoonChange[],
@@ -72,11 +81,9 @@ export function ChartSummary({
   return (
     <>
       <Card style={styles.card}>
-        {isLargeText ? (
-          stats.map(stat => <StatRow key={stat.label} stats={[stat]} />)
-        ) : (
-          <StatRow stats={stats} />
-        )}
+        {statRows.map(row => (
+          <StatRow key={row[0].label} stats={row} />
+        ))}
       </Card>
       {changeTexts.length > 0 && (
         <Banner

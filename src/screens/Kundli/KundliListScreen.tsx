@@ -42,7 +42,7 @@ export function KundliListScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t('kundli.title')} />}>
       {people.length === 0 ? (
         <EmptyState
-          art="motif-full-moon"
+          art="motif-sunrise"
           title={t('kundli.list.emptyTitle')}
           message={t('kundli.list.emptyMessage')}
           action={{

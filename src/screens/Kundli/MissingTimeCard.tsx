@@ -7,7 +7,7 @@ import { ArtworkBackground } from '../../../libs/components/Art/ArtworkBackgroun
 import { Button } from '../../../libs/components/Button/Button';
 import { Icon } from '../../../libs/components/Icon/Icon';
 import { NORTH_CELLS } from '../../../libs/core/kundli/chartLayout';
-import { ARTWORK_GRADIENTS, RADII } from '../../../libs/styles';
+import { ARTWORK_GRADIENTS, RADII, useTheme } from '../../../libs/styles';
 import { ChartGrid } from './ChartGrid';
 
 const GRID_INSET = 20;
@@ -19,12 +19,13 @@ export function MissingTimeCard({
   onAddTime: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <ArtworkBackground gradient="night" style={styles.card}>
       <View style={styles.grid}>
         <ChartGrid cells={NORTH_CELLS} hasAscendant={false} />
       </View>
-      <View style={styles.panel}>
+      <View style={[styles.panel, isLargeText && styles.widePanel]}>
         <Icon name="clock-outline" size={28} color="artworkAccent" />
         <AppText variant="title" color="onArtwork" align="center">
           {t('kundli.needsBirthTime')}
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: ARTWORK_GRADIENTS.night[1],
   },
+  widePanel: { maxWidth: '84%' },
   button: { marginTop: 8 },
 });

@@ -115,6 +115,20 @@ test('a future date is refused beside its field', async () => {
   ).toBeTruthy();
 });
 
+test('the form’s error summary is removed once its fields are valid', async () => {
+  await openKundli();
+  await pressButton('Edit birth details');
+  fireEvent.changeText(await screen.findByLabelText('Name'), '');
+  await pressButton('Save and see Kundli');
+  await screen.findByText('Please check the marked fields.');
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Asha');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Please check the marked fields.')).toBeNull(),
+  );
+});
+
 test('leaving the form with changes asks first', async () => {
   await openKundli();
   await pressButton('Edit birth details');
