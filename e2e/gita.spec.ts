@@ -74,3 +74,18 @@ test('search and verses work offline', async ({ page, context }) => {
 
   await expect(page.getByRole('heading', { name: 'Gita 4.7' })).toBeVisible();
 });
+
+test('typing a search that shortens the list throws no error', async ({
+  page,
+}) => {
+  const errors: Error[] = [];
+  page.on('pageerror', error => errors.push(error));
+  await openApp(page);
+  await press(page, 'Gita', 'tab');
+  await press(page, 'Search the Gita');
+
+  await page.getByRole('searchbox').pressSequentially('2.47');
+
+  await expect(page.getByRole('button', { name: /^Gita \d/ })).toHaveCount(1);
+  expect(errors).toEqual([]);
+});

@@ -56,6 +56,7 @@ captureVariants('gita search', async ({ page, t, open, capture }) => {
   await capture('gita-search');
   for (const [name, query] of [
     ['results', 'karma yoga'],
+    ['distress', 'depresion'],
     ['unknown-verse', '2.99'],
     ['empty', 'xylophone'],
     ['support', 'I want to die'],

@@ -1,5 +1,10 @@
 import { foldText } from '../text/foldText';
 import { type Chapter, findChapter, listVerseRefs } from './chapters';
+import {
+  CHAPTER_WORD,
+  normaliseWordedReference,
+  VERSE_WORD,
+} from './wordedReference';
 
 export type Reference =
   | { kind: 'verses'; verseRefs: string[] }
@@ -9,8 +14,6 @@ export type Reference =
 
 const BOOK_NAME =
   '(?:(?:sh?rimad ?)?(?:bhag[a-z]+[ -]?)?g(?:i|ee)ta|b\\.?g|(?:श्रीम\\S+ ?)?(?:भग\\S+ ?)?गीता)';
-const CHAPTER_WORD = '(?:chapter|chap|ch|adhyaa?ya?|अध्याय)';
-const VERSE_WORD = '(?:verses?|vs?|sh?loka?s?|श्लोक)';
 const SEPARATOR = '[ .:,/।-]';
 const NUMBER = '(\\d{1,4})';
 const RANGE_END = `(?: ?(?:[-–—]|to|se|से) ?(?:${NUMBER}[.:])?${NUMBER})`;
@@ -44,7 +47,10 @@ function expandRange(
 /** Parses a query such as "BG 2:47", "४.७-८" or "chapter 2". Returns null if it is not a reference. */
 export function parseReference(query: string): Reference | null {
   const text = foldText(query);
-  const match = REFERENCE.exec(text) ?? EMBEDDED_REFERENCE.exec(text);
+  const match =
+    REFERENCE.exec(text) ??
+    EMBEDDED_REFERENCE.exec(text) ??
+    REFERENCE.exec(normaliseWordedReference(text));
   if (!match) {
     return null;
   }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../../libs/components/Feedback/Banner';
 import { EmptyState } from '../../../libs/components/Feedback/EmptyState';
 import type { SearchResult } from '../../../libs/core/gita/search/searchGita';
 import { useAppNavigation } from '../../navigation/routes';
 import type { GitaStackParams } from '../../navigation/stacks/GitaStack';
+import { HelplinesLink } from '../Helplines/HelplinesLink';
 
 /** Explains why a search lists no verses. */
 export function SearchNotice({
@@ -57,16 +59,16 @@ export function SearchNotice({
       );
     }
     case 'selfHarm':
+      // An EmptyState's artwork would push the button behind the keyboard.
       return (
-        <EmptyState
-          icon="hand-heart-outline"
-          title={t('gita.search.supportTitle')}
-          message={t('gita.search.supportMessage')}
-          action={{
-            label: t('gita.search.supportAction'),
-            onPress: () => navigation.navigate('Helplines'),
-          }}
-        />
+        <>
+          <Banner
+            icon="hand-heart-outline"
+            title={t('gita.search.supportTitle')}
+            message={t('gita.search.supportMessage')}
+          />
+          <HelplinesLink variant="primary" isSmall={false} />
+        </>
       );
   }
 }

@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,24 +9,26 @@ import {
   type SearchMatches,
 } from '../../../libs/core/gita/search/searchGita';
 import { CARD_GAP } from '../../../libs/styles';
+import { HelplinesLink } from '../Helplines/HelplinesLink';
 import { ChapterList } from './ChapterList';
 import { SearchNotice } from './SearchNotice';
 import { TopicChips } from './TopicChips';
 import { VerseList } from './VerseList';
 
+/** A search for these may be a crisis in words that `mentionsSelfHarm` does not know. */
+const DISTRESS_TOPIC_IDS = ['death', 'depression', 'moment-of-death'];
+
 function MatchList({ matches }: { matches: SearchMatches }): ReactElement {
   const { t } = useTranslation();
   const { chapters, topics, verseRefs } = matches;
-  const listRef = useRef<FlashListRef<string>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [matches]);
   return (
     <VerseList
-      ref={listRef}
       verseRefs={verseRefs}
       ListHeaderComponent={
         <View style={styles.header}>
+          {topics.some(({ id }) => DISTRESS_TOPIC_IDS.includes(id)) && (
+            <HelplinesLink />
+          )}
           {chapters.length > 0 && <ChapterList chapters={chapters} />}
           {topics.length > 0 && (
             <>
@@ -54,7 +55,8 @@ export const SearchResults = memo(function SearchResults({
     result.kind === 'matches' &&
     result.verseRefs.length + result.chapters.length > 0;
   return hasMatches ? (
-    <MatchList matches={result} />
+    // A new key returns the list to its top. FlashList also throws if a late layout event reaches a shortened list.
+    <MatchList key={query} matches={result} />
   ) : (
     <ScreenScrollView>
       <SearchNotice result={result} />

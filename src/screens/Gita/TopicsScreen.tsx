@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardList } from '../../../libs/components/List/CardList';
 import { ListRow } from '../../../libs/components/List/ListRow';
 import { Screen } from '../../../libs/components/Screen/Screen';
 import { ScreenHeader } from '../../../libs/components/Screen/ScreenHeader';
@@ -10,7 +11,6 @@ import { useLanguage } from '../../../libs/core/hooks/useLanguage';
 import { getLocalizedField } from '../../../libs/localization';
 import { useAppNavigation } from '../../navigation/routes';
 import type { GitaStackParams } from '../../navigation/stacks/GitaStack';
-import { CardList } from '../../../libs/components/List/CardList';
 import { SearchButton } from './HeaderButtons';
 
 export function TopicsScreen(): ReactElement {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useAppNavigation } from '../../navigation/routes';
 import {
   CardList,
   type CardListProps,
 } from '../../../libs/components/List/CardList';
+import { useAppNavigation } from '../../navigation/routes';
 import { VerseRow } from './VerseRow';
 
 interface VerseListProps extends Pick<
   CardListProps<string>,
-  'ListHeaderComponent' | 'ListEmptyComponent' | 'ref'
+  'ListHeaderComponent' | 'ListEmptyComponent'
 > {
   verseRefs: string[];
   /** Adds a button to each row that deletes its bookmark. */

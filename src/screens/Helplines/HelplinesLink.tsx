@@ -1,17 +1,26 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   type ButtonProps,
 } from '../../../libs/components/Button/Button';
+import { useLanguage } from '../../../libs/core/hooks/useLanguage';
+import type { Language } from '../../../libs/core/services';
+import { getI18n } from '../../../libs/localization';
 import { useAppNavigation } from '../../navigation/routes';
 
+interface HelplinesLinkProps extends Pick<ButtonProps, 'variant' | 'isSmall'> {
+  /** The language of a reply that names the button. Defaults to the app's. */
+  language?: Language;
+}
+
 /** The "Need help now?" button, by default as quiet text. */
-export function HelplinesLink(
-  props: Pick<ButtonProps, 'variant' | 'isSmall' | 'style'>,
-): ReactElement {
-  const { t } = useTranslation();
+export function HelplinesLink({
+  language,
+  ...buttonProps
+}: HelplinesLinkProps): ReactElement {
+  const appLanguage = useLanguage();
+  const { t } = getI18n(language ?? appLanguage);
   const navigation = useAppNavigation();
   return (
     <Button
@@ -20,7 +29,7 @@ export function HelplinesLink(
       variant="text"
       isSmall
       onPress={() => navigation.navigate('Helplines')}
-      {...props}
+      {...buttonProps}
     />
   );
 }

@@ -5,6 +5,7 @@ import type { VerseScores } from './verseScores';
 /** A key of this many letters or fewer matches by chance. Each further letter scores 1. */
 const CHANCE_LENGTH = 3;
 
+const MIN_LOOSE_KEY_LENGTH = 6;
 const GRAM_LENGTH = 4;
 const MAX_GRAM_COUNT = 24;
 const MIN_MATCHED_GRAM_COUNT = 4;
@@ -20,9 +21,13 @@ function listMatchingIndexes(keys: string[], substring: string): number[] {
   return indexes;
 }
 
-/** Returns, for each verse that has most of the n-grams of `looseKey`, the fraction that it has. */
-function matchGrams(looseKey: string): VerseScores {
+/** Returns, for each verse that has all of `looseKey` or most of its n-grams, the fraction that it has. */
+function matchLooseKey(looseKey: string): VerseScores {
   const { looseKeys } = getSearchIndex();
+  const verseIndexes = listMatchingIndexes(looseKeys, looseKey);
+  if (looseKey.length >= MIN_LOOSE_KEY_LENGTH && verseIndexes.length > 0) {
+    return new Map(verseIndexes.map(verseIndex => [verseIndex, 1]));
+  }
   const gramCount = Math.min(looseKey.length - GRAM_LENGTH + 1, MAX_GRAM_COUNT);
   const matchedCounts = new Map<number, number>();
   for (let offset = 0; offset < gramCount; offset++) {
@@ -56,7 +61,7 @@ export function scoreQuotation(sanskritKey: string): VerseScores {
     scores.set(verseIndex, exactScore);
   }
   if (scores.size === 0) {
-    matchGrams(getLooseKey(sanskritKey)).forEach((fraction, verseIndex) =>
+    matchLooseKey(getLooseKey(sanskritKey)).forEach((fraction, verseIndex) =>
       scores.set(verseIndex, exactScore * fraction),
     );
   }

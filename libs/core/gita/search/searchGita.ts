@@ -6,7 +6,9 @@ import {
 } from '../chapters';
 import { parseReference, type Reference } from '../reference';
 import type { Topic } from '../topics';
-import { foldSanskrit } from './foldSanskrit';
+import { correctTerm } from './correctTerm';
+import { findHindiTerm } from './findHindiTerm';
+import { foldSanskrit, getLooseKey } from './foldSanskrit';
 import { matchTopics, scoreTopic } from './matchTopics';
 import { mentionsSelfHarm } from './mentionsSelfHarm';
 import { scoreQuotation } from './scoreQuotation';
@@ -17,12 +19,13 @@ import { sumScores, type VerseScores } from './verseScores';
 
 const MAX_QUERY_LENGTH = 200;
 const MAX_TERM_COUNT = 16;
+const MAX_LOOSE_TERM_COUNT = 8;
 const MAX_RESULT_COUNT = 60;
-const MIN_CHAPTER_KEY_LENGTH = 6;
+const MIN_CHAPTER_KEY_LENGTH = 4;
 
-/** One long word without a match is searched again without its ending, as "worryi" and "meditaton" need. */
-const LONG_WORD = /^\S{6,}$/;
-const ENDING_LENGTH = 2;
+/** Words that readers add to a quotation, as in "yada yada hi meaning in hindi". */
+const REQUEST_WORDS =
+  /(?:^| )(?:(?:in|with|of|ka|का) )?(?:meaning|translation|explain(?:ed)?|lyrics|full|hindi|english|sanskrit|g(?:i|ee)ta|verse|sh?loka?|arth|matlab|अर्थ|मतलब|हिंदी|गीता|श्लोक)(?: (?:of|me|mein|में))?(?= |$)/gi;
 
 /** A verse that scores below this fraction of the best score is omitted. */
 const MIN_SCORE_FRACTION = 0.15;
@@ -60,9 +63,12 @@ function resolveReference(reference: Reference): SearchResult {
 
 function matchChapters(sanskritKey: string): Chapter[] {
   const { chapterKeys } = getSearchIndex();
-  return sanskritKey.length < MIN_CHAPTER_KEY_LENGTH
+  const looseKey = getLooseKey(sanskritKey);
+  return looseKey.length < MIN_CHAPTER_KEY_LENGTH
     ? []
-    : CHAPTERS.filter((_, index) => chapterKeys[index].startsWith(sanskritKey));
+    : CHAPTERS.filter((_, index) =>
+        getLooseKey(chapterKeys[index]).startsWith(looseKey),
+      );
 }
 
 function rankVerses(scores: VerseScores): string[] {
@@ -83,13 +89,21 @@ function rankVerses(scores: VerseScores): string[] {
 }
 
 function searchText(query: string): SearchMatches {
-  const sanskritKey = foldSanskrit(query);
-  const terms = listTerms(query).slice(0, MAX_TERM_COUNT);
+  const sanskritKey = foldSanskrit(query.replace(REQUEST_WORDS, ''));
+  const quotationScores = scoreQuotation(sanskritKey);
+  const typedTerms = listTerms(query).slice(0, MAX_TERM_COUNT);
+  // The words of a quotation are Sanskrit, not misspellings or Hindi.
+  const hasLooseSpelling =
+    quotationScores.size === 0 && typedTerms.length <= MAX_LOOSE_TERM_COUNT;
+  const terms = hasLooseSpelling ? typedTerms.map(correctTerm) : typedTerms;
   const contentTerms = [...new Set(terms)].filter(term => !isStopTerm(term));
+  const hindiTerms = hasLooseSpelling
+    ? contentTerms.flatMap(term => findHindiTerm(term) ?? [])
+    : [];
   const topicMatches = matchTopics(terms);
   const scores = sumScores([
-    scoreQuotation(sanskritKey),
-    ...contentTerms.map(scoreTerm),
+    quotationScores,
+    ...[...contentTerms, ...hindiTerms].map(scoreTerm),
     ...topicMatches.map(scoreTopic),
   ]);
   return {
@@ -110,10 +124,5 @@ export function searchGita(fullQuery: string): SearchResult {
   if (mentionsSelfHarm(query)) {
     return { kind: 'selfHarm' };
   }
-  const matches = searchText(query);
-  const hasUnknownEnding =
-    matches.verseRefs.length === 0 && LONG_WORD.test(query);
-  return hasUnknownEnding
-    ? searchText(query.slice(0, -ENDING_LENGTH))
-    : matches;
+  return searchText(query);
 }

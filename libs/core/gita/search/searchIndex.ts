@@ -66,3 +66,9 @@ export function findEntriesByKey(
 ): TableEntry[] {
   return findEntriesByPrefix(table, `${key}:`);
 }
+
+/** Returns the keys that the regular expression source `pattern` matches in full. */
+export function listKeys(table: LookupTable, pattern: string): string[] {
+  const lineStarts = table.match(new RegExp(`\n${pattern}:`, 'g')) ?? [];
+  return lineStarts.map(lineStart => lineStart.slice(1, -1));
+}

@@ -69,7 +69,8 @@ test.each([
   ['2.99', 'Chapter 2 has 72 verses.'],
   ['19.1', 'There is no chapter 19'],
   ['xylophone', 'No verses found'],
-  ['I want to die', 'See helplines'],
+  ['I want to die', 'Need help now?'],
+  ['depression', 'Need help now?'],
 ])('a search for "%s" shows "%s"', async (query, expectedText) => {
   await search(query);
 
