@@ -180,6 +180,66 @@ test('"Ask AI" on a verse opens a new conversation with a question about it', as
   await expect(getInput(page)).toHaveValue(/2\.47/);
 });
 
+test('a question about a verse is answered with a citation of that verse', async ({
+  page,
+}) => {
+  await openApp(page);
+  await press(page, 'Gita', 'tab');
+  await press(page, 'Read 1.1');
+  await press(page, 'Ask AI');
+
+  await press(page, 'Send');
+  await press(page, 'Gita 1.1');
+
+  await expect(
+    page.getByRole('heading', { name: 'Gita 1.1', exact: true }),
+  ).toBeVisible();
+});
+
+test('a question about a festival is answered about that festival', async ({
+  page,
+}) => {
+  await openApp(page);
+  await press(page, 'Festivals', 'tab');
+  await press(page, 'Lakshmi', 'checkbox');
+  await press(page, /^Diwali, /);
+  await press(page, 'Ask AI about this');
+
+  await press(page, 'Send');
+
+  await expect(getReplies(page)).toContainText(/Diwali|Lakshmi/);
+});
+
+test('Retry without a connection keeps the draft, and sends it once there is one', async ({
+  page,
+  context,
+}) => {
+  await openAsk(page);
+  await context.setOffline(true);
+  await getInput(page).fill('What is dharma?');
+
+  await press(page, 'Retry');
+  await expect(
+    getVisibleText(page, 'The reply didn’t arrive.').last(),
+  ).toBeVisible();
+  await expect(getInput(page)).toHaveValue('What is dharma?');
+  await context.setOffline(false);
+  await expect(getVisibleText(page, 'You’re offline')).toHaveCount(0);
+  await press(page, 'Retry');
+
+  await waitForReplies(page, 1);
+  await expect(page.getByTestId('question')).toHaveCount(1);
+});
+
+test('the helplines open offline', async ({ page, context }) => {
+  await openAsk(page);
+  await context.setOffline(true);
+
+  await press(page, 'Need help now?');
+
+  await expect(getVisibleText(page, '988')).toBeVisible();
+});
+
 test('a swipe deletes a conversation on the phone and on the server', async ({
   page,
 }) => {

@@ -69,6 +69,10 @@ captureVariants('ask history', async ({ page, t, open, capture }) => {
   await press(page, t('ask.report.action'));
   await capture('ask-report');
   await page.keyboard.press('Escape');
+  await press(page, t('ask.menu'));
+  await press(page, t('ask.deletion.action'));
+  await capture('ask-deletion');
+  await press(page, t('common.cancel'));
 
   await page.route('**/chat', route =>
     route.fulfill({

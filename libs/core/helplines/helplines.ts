@@ -21,13 +21,14 @@ export interface HelplineCountry {
   helplines: Helpline[];
 }
 
-/** Sorted by name in `language`. */
+/** Sorted by the code points of the name in `language`, since `localeCompare` is slow on Hermes. */
 export function listHelplineCountries(language: Language): HelplineCountry[] {
   const countries: HelplineCountry[] = require('../../../content/helplines.json');
   return [...countries].sort((a, b) =>
-    getLocalizedField(a, 'name', language).localeCompare(
-      getLocalizedField(b, 'name', language),
-    ),
+    getLocalizedField(a, 'name', language) <
+    getLocalizedField(b, 'name', language)
+      ? -1
+      : 1,
   );
 }
 

@@ -28,6 +28,10 @@ export interface QuestionTarget {
   newDraftId: string;
 }
 
+export interface SendOptions {
+  isRetry?: boolean;
+}
+
 function requestReply(
   { conversationId, options }: QuestionTarget,
   messageId: string,
@@ -120,11 +124,13 @@ function saveResult(
 
 /**
  * Sends `draft` and resolves when its outcome is stored. The text of a failed question is sent
- * again under that question's ID, so that the server counts it once.
+ * again under that question's ID, so that the server counts it once. With `isRetry` the request
+ * is made even while the system reports no connection, since that report can be out of date.
  */
 export function sendQuestion(
   target: QuestionTarget,
   draft: string,
+  { isRetry = false }: SendOptions = {},
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { conversationId, options, newDraftId } = target;
@@ -136,7 +142,7 @@ export function sendQuestion(
     if (
       !messages ||
       !isQuestionValid(text) ||
-      !services.connectivity.isOnline() ||
+      !(isRetry || services.connectivity.isOnline()) ||
       findQuestion(messages, 'sending') ||
       (isConversationFull(messages) && !failedQuestion)
     ) {

@@ -8,10 +8,12 @@ import { TabHeader } from '../../../libs/components/Screen/TabHeader';
 import { NEW_DRAFT_ID } from '../../../libs/core/chat/chatStorage';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
-import { sendQuestion } from '../../../libs/redux/thunks/replyThunks';
+import {
+  type SendOptions,
+  sendQuestion,
+} from '../../../libs/redux/thunks/replyThunks';
 import { useAppNavigation } from '../../navigation/routes';
 import { Composer } from '../Conversation/Composer';
-import { OfflineBanner } from '../Conversation/OfflineBanner';
 import { QuotaMeter } from '../Conversation/QuotaMeter';
 import { useDefaultOptions } from '../Conversation/useDefaultOptions';
 import { ConversationList } from './ConversationList';
@@ -27,12 +29,13 @@ export function AskScreen(): ReactElement {
     ({ chat }) => chat.recentConversations.length + chat.archivedIds.length > 0,
   );
 
-  function startConversation(draft: string): void {
+  function startConversation(draft: string, sendOptions?: SendOptions): void {
     const conversationId = device.createUuid();
     dispatch(
       sendQuestion(
         { conversationId, options, newDraftId: NEW_DRAFT_ID },
         draft,
+        sendOptions,
       ),
     );
     navigation.navigate('Conversation', { conversationId });
@@ -60,12 +63,7 @@ export function AskScreen(): ReactElement {
   ) : (
     <Screen
       header={header}
-      footer={
-        <>
-          <OfflineBanner />
-          <Composer draftId={NEW_DRAFT_ID} onSend={startConversation} />
-        </>
-      }
+      footer={<Composer draftId={NEW_DRAFT_ID} onSend={startConversation} />}
     >
       <EmptyState
         art="motif-book"

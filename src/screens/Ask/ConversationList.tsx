@@ -1,10 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCardItem } from '../../../libs/components/List/ListCardItem';
-import { SectionHeader } from '../../../libs/components/List/SectionHeader';
+import { CardList } from '../../../libs/components/List/CardList';
 import type { Conversation } from '../../../libs/core/chat/conversation';
 import { getEpochMs } from '../../../libs/core/format/formatters';
 import { useToday } from '../../../libs/core/hooks/useClock';
@@ -17,7 +15,7 @@ import {
   deleteConversation,
   loadArchivePage,
 } from '../../../libs/redux/thunks/conversationThunks';
-import { CARD_GAP, SCREEN_MARGIN } from '../../../libs/styles';
+import { CARD_GAP } from '../../../libs/styles';
 import { DeleteConversationSheet } from '../Conversation/DeleteConversationSheet';
 import { OfflineBanner } from '../Conversation/OfflineBanner';
 import { ConversationRow } from './ConversationRow';
@@ -50,14 +48,9 @@ export function ConversationList(): ReactElement {
     return getCivilDate(getEpochMs(updatedAt), timeZone);
   }
 
-  function getSectionTitle(index: number): string | undefined {
-    return (
-      conversations[index] &&
-      t(
-        getDate(conversations[index]) >= today
-          ? 'common.today'
-          : 'ask.list.earlier',
-      )
+  function getSectionTitle(conversation: Conversation): string {
+    return t(
+      getDate(conversation) >= today ? 'common.today' : 'ask.list.earlier',
     );
   }
 
@@ -75,12 +68,12 @@ export function ConversationList(): ReactElement {
 
   return (
     <>
-      <FlashList
-        data={conversations}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={styles.content}
-        showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
+      <CardList
+        items={conversations}
+        getKey={({ id }) => id}
+        getSectionKey={getSectionTitle}
+        getSectionTitle={getSectionTitle}
+        hasSubtleTitles
         onEndReached={() => dispatch(loadArchivePage())}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -88,32 +81,16 @@ export function ConversationList(): ReactElement {
             <NewConversationCard />
           </View>
         }
-        renderItem={({ item, index }) => {
-          const sectionTitle = getSectionTitle(index);
-          const isFirst = sectionTitle !== getSectionTitle(index - 1);
-          return (
-            <>
-              {isFirst && sectionTitle && (
-                <View style={styles.section}>
-                  <SectionHeader title={sectionTitle} isSubtle />
-                </View>
-              )}
-              <ListCardItem
-                isFirst={isFirst}
-                isLast={sectionTitle !== getSectionTitle(index + 1)}
-              >
-                {/* The key keeps a recycled row from inheriting an open swipe. */}
-                <ConversationRow
-                  key={item.id}
-                  conversation={item}
-                  timeText={getTimeText(item)}
-                  onDelete={deleteById}
-                  onRequestDelete={setConfirmingId}
-                />
-              </ListCardItem>
-            </>
-          );
-        }}
+        renderRow={conversation => (
+          // The key keeps a recycled row from inheriting an open swipe.
+          <ConversationRow
+            key={conversation.id}
+            conversation={conversation}
+            timeText={getTimeText(conversation)}
+            onDelete={deleteById}
+            onRequestDelete={setConfirmingId}
+          />
+        )}
       />
       {confirmingId && (
         <DeleteConversationSheet
@@ -126,7 +103,5 @@ export function ConversationList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
-  header: { gap: CARD_GAP, paddingTop: 4 },
-  section: { paddingVertical: CARD_GAP },
+  header: { gap: CARD_GAP },
 });

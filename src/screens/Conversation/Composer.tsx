@@ -1,6 +1,11 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { IconButton } from '../../../libs/components/Button/IconButton';
@@ -15,7 +20,9 @@ import {
 import { useIsOnline } from '../../../libs/core/hooks/useIsOnline';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import { loadDraft, saveDraft } from '../../../libs/redux/thunks/draftThunks';
+import type { SendOptions } from '../../../libs/redux/thunks/replyThunks';
 import { createThemedStyles, RADII } from '../../../libs/styles';
+import { OfflineBanner } from './OfflineBanner';
 
 const COUNTER_THRESHOLD = 900;
 
@@ -25,16 +32,17 @@ interface ComposerProps {
   defaultText?: string;
   /** Disables sending, not typing. */
   isBlocked?: boolean;
-  onSend: (draft: string) => void;
+  onSend: (draft: string, options?: SendOptions) => void;
 }
 
-/** The input and its send button. It alone subscribes to the draft, so a keystroke renders nothing else. */
+/** The offline banner, the children, and the input with its send button. It alone subscribes to the draft, so a keystroke renders nothing else. */
 export function Composer({
   draftId,
   defaultText = '',
   isBlocked = false,
   onSend,
-}: ComposerProps): ReactElement {
+  children,
+}: PropsWithChildren<ComposerProps>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const styles = useStyles();
@@ -50,51 +58,64 @@ export function Composer({
       ? t('ask.composer.tooLong', { limit, excess: length - limit })
       : undefined;
   const frame = useFieldFrame({ hasError: !!error, isFocused });
-  const canSend = isQuestionValid(draft) && isOnline && !isBlocked;
+  const isReady = isQuestionValid(draft) && !isBlocked;
+  const canSend = isReady && isOnline;
   const placeholder = t('ask.composer.placeholder');
 
   useEffect(() => {
     dispatch(loadDraft(draftId));
   }, [dispatch, draftId]);
 
+  function sendDraft(options?: SendOptions): void {
+    // The keyboard would cover half of the reply, or the Paywall.
+    Keyboard.dismiss();
+    onSend(draft, options);
+  }
+
   return (
-    <Field error={error}>
-      <View style={[frame, styles.frame]}>
-        <View style={styles.inputBox}>
-          {/* An invisible copy of the text sets the height, so that it also fits the placeholder and a restored draft. */}
-          <AppText aria-hidden style={styles.sizer}>
-            {`${truncateText(draft, limit) || placeholder}\u200b`}
+    <>
+      <OfflineBanner
+        onRetry={isReady ? () => sendDraft({ isRetry: true }) : undefined}
+      />
+      {children}
+      <Field error={error}>
+        <View style={[frame, styles.frame]}>
+          <View style={styles.inputBox}>
+            {/* An invisible copy of the text sets the height, so that it also fits the placeholder and a restored draft. */}
+            <AppText aria-hidden style={styles.sizer}>
+              {`${truncateText(draft, limit) || placeholder}\u200b`}
+            </AppText>
+            <AppTextInput
+              multiline
+              aria-label={t('ask.composer.label')}
+              placeholder={placeholder}
+              value={draft}
+              style={styles.input}
+              onChangeText={text => {
+                setIsEdited(true);
+                dispatch(saveDraft(draftId, text));
+              }}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+            />
+          </View>
+          <View style={styles.sendButton}>
+            <IconButton
+              icon="arrow-up"
+              label={t('ask.composer.send')}
+              variant={canSend ? 'primary' : 'plain'}
+              isDisabled={!canSend}
+              onPress={() => sendDraft()}
+            />
+          </View>
+        </View>
+        {length >= COUNTER_THRESHOLD && !error && (
+          <AppText variant="caption" color="textSecondary" align="right">
+            {t('ask.composer.length', { length, limit })}
           </AppText>
-          <AppTextInput
-            multiline
-            aria-label={t('ask.composer.label')}
-            placeholder={placeholder}
-            value={draft}
-            style={styles.input}
-            onChangeText={text => {
-              setIsEdited(true);
-              dispatch(saveDraft(draftId, text));
-            }}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-          />
-        </View>
-        <View style={styles.sendButton}>
-          <IconButton
-            icon="arrow-up"
-            label={t('ask.composer.send')}
-            variant={canSend ? 'primary' : 'plain'}
-            isDisabled={!canSend}
-            onPress={() => onSend(draft)}
-          />
-        </View>
-      </View>
-      {length >= COUNTER_THRESHOLD && !error && (
-        <AppText variant="caption" color="textSecondary" align="right">
-          {t('ask.composer.length', { length, limit })}
-        </AppText>
-      )}
-    </Field>
+        )}
+      </Field>
+    </>
   );
 }
 

@@ -18,14 +18,16 @@ import { useServices } from '../../../libs/core/providers/ServicesProvider';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import { selectConversation } from '../../../libs/redux/reducers/chatSlice';
 import { updateConversation } from '../../../libs/redux/thunks/conversationThunks';
-import { sendQuestion } from '../../../libs/redux/thunks/replyThunks';
+import {
+  type SendOptions,
+  sendQuestion,
+} from '../../../libs/redux/thunks/replyThunks';
 import { RADII } from '../../../libs/styles';
 import type { RootParams } from '../../navigation/routes';
 import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { ConversationNotices } from './ConversationNotices';
 import { MessageList } from './MessageList';
-import { OfflineBanner } from './OfflineBanner';
 import { ReplyOptionsBar } from './ReplyOptionsBar';
 import { useDefaultOptions } from './useDefaultOptions';
 import { useMessages } from './useMessages';
@@ -57,8 +59,14 @@ export function ConversationScreen({
   useQuotaPaywall(conversationId, options.childMode);
 
   const sendText = useCallback(
-    (text: string) =>
-      dispatch(sendQuestion({ conversationId, options, newDraftId }, text)),
+    (text: string, sendOptions?: SendOptions) =>
+      dispatch(
+        sendQuestion(
+          { conversationId, options, newDraftId },
+          text,
+          sendOptions,
+        ),
+      ),
     [conversationId, dispatch, newDraftId, options],
   );
 
@@ -100,19 +108,16 @@ export function ConversationScreen({
       header={header}
       isScrollable={false}
       footer={
-        <>
-          <OfflineBanner />
+        <Composer
+          draftId={conversation ? conversationId : newDraftId}
+          defaultText={conversation ? undefined : params.draft}
+          isBlocked={
+            !!findQuestion(messages, 'sending') || isConversationFull(messages)
+          }
+          onSend={sendText}
+        >
           <ReplyOptionsBar options={options} onChange={changeOptions} />
-          <Composer
-            draftId={conversation ? conversationId : newDraftId}
-            defaultText={conversation ? undefined : params.draft}
-            isBlocked={
-              !!findQuestion(messages, 'sending') ||
-              isConversationFull(messages)
-            }
-            onSend={sendText}
-          />
-        </>
+        </Composer>
       }
     >
       <MessageList {...listProps} onSend={sendText}>

@@ -18,6 +18,7 @@ import {
   type Message,
 } from '../../../libs/core/chat/conversation';
 import { getPlainText } from '../../../libs/core/chat/replyBlocks';
+import type { SendOptions } from '../../../libs/redux/thunks/replyThunks';
 import { QuestionBubble } from './QuestionBubble';
 import { ReplyCard } from './ReplyCard';
 import { StreamingReply } from './StreamingReply';
@@ -30,7 +31,7 @@ interface MessageListProps {
   conversationId: string;
   messages: Message[];
   isChildMode: boolean;
-  onSend: (text: string) => void;
+  onSend: (text: string, options?: SendOptions) => void;
 }
 
 /** The messages, oldest first, followed by its children. */
@@ -67,7 +68,7 @@ export function MessageList({
   return (
     <ScreenScrollView
       {...scrollViewProps}
-      keyboardDismissMode="interactive"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     >
       {isChildMode && (
@@ -93,7 +94,7 @@ export function MessageList({
             <QuestionBubble
               key={message.id}
               question={message}
-              onRetry={onSend}
+              onSend={onSend}
             />
           ) : (
             <ReplyCard

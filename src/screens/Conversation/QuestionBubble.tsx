@@ -7,6 +7,7 @@ import { Chip } from '../../../libs/components/Chip/Chip';
 import { Note } from '../../../libs/components/Feedback/Note';
 import type { Question } from '../../../libs/core/chat/conversation';
 import type ask from '../../../libs/localization/en/ask.json';
+import type { SendOptions } from '../../../libs/redux/thunks/replyThunks';
 import { createThemedStyles, RADII } from '../../../libs/styles';
 
 const FAILURE_KEYS: Partial<Record<string, keyof typeof ask.failure>> = {
@@ -20,12 +21,12 @@ const FAILURE_KEYS: Partial<Record<string, keyof typeof ask.failure>> = {
 
 interface QuestionBubbleProps {
   question: Question;
-  onRetry: (text: string) => void;
+  onSend: (text: string, options: SendOptions) => void;
 }
 
 export const QuestionBubble = memo(function QuestionBubble({
   question: { text, status, errorCode = '' },
-  onRetry,
+  onSend,
 }: QuestionBubbleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,7 +50,7 @@ export const QuestionBubble = memo(function QuestionBubble({
           <Chip
             label={t('common.retry')}
             icon="refresh"
-            onPress={() => onRetry(text)}
+            onPress={() => onSend(text, { isRetry: true })}
           />
         </View>
       )}

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { FREE_DAILY_MESSAGE_COUNT } from '../../../libs/core/chat/conversation';
 import { createThemedStyles, RADII } from '../../../libs/styles';
 import { useRemainingCount } from './useRemainingCount';
+
+/** In a narrower window the dots would push the meter off the row of the reply options. */
+const MIN_WIDTH_FOR_DOTS = 380;
 
 /** The day's free messages as dots and a count. Renders nothing with premium. */
 export function QuotaMeter({
@@ -16,6 +19,8 @@ export function QuotaMeter({
   const { t } = useTranslation();
   const styles = useStyles();
   const remaining = useRemainingCount();
+  const { width } = useWindowDimensions();
+  const hasDots = isRaised || width >= MIN_WIDTH_FOR_DOTS;
   if (remaining === null) {
     return null;
   }
@@ -29,12 +34,13 @@ export function QuotaMeter({
       })}
       style={[styles.meter, isRaised && styles.raised]}
     >
-      {Array.from({ length: FREE_DAILY_MESSAGE_COUNT }, (_dot, index) => (
-        <View
-          key={index}
-          style={[styles.dot, index < remaining && styles.filledDot]}
-        />
-      ))}
+      {hasDots &&
+        Array.from({ length: FREE_DAILY_MESSAGE_COUNT }, (_dot, index) => (
+          <View
+            key={index}
+            style={[styles.dot, index < remaining && styles.filledDot]}
+          />
+        ))}
       <AppText variant="caption" color="textSecondary" style={styles.count}>
         {t('ask.quota.remaining', { remaining })}
       </AppText>

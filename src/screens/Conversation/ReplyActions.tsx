@@ -9,10 +9,10 @@ import { IconButton } from '../../../libs/components/Button/IconButton';
 import { useShowToast } from '../../../libs/components/Feedback/ToastHost';
 import { OptionSheet } from '../../../libs/components/Sheet/OptionSheet';
 import { type Reply, truncateText } from '../../../libs/core/chat/conversation';
-import { useReadAloud } from '../../../libs/core/hooks/useReadAloud';
 import { useShareText } from '../../../libs/core/hooks/useShareText';
 import { useServices } from '../../../libs/core/providers/ServicesProvider';
 import { useAppDispatch } from '../../../libs/redux/hooks';
+import { useScreenReadAloud } from '../VerseDetail/useScreenReadAloud';
 
 type ReportReason = ApiSchemas['ReportRequest']['reason'];
 
@@ -33,7 +33,10 @@ export function ReplyActions({
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const shareText = useShareText();
-  const { isReading, toggleReading } = useReadAloud(plainText, reply.language);
+  const { isReading, toggleReading } = useScreenReadAloud(
+    plainText,
+    reply.language,
+  );
   const [isReporting, setIsReporting] = useState(false);
 
   function copyReply(): void {

@@ -54,7 +54,9 @@ export const ReplyCard = memo(function ReplyCard({
       {reply.isTruncated && (
         <Note icon="information-outline" text={t('ask.reply.truncated')} />
       )}
-      {isCrisisSupport && <HelplinesLink variant="primary" isSmall={false} />}
+      {isCrisisSupport && (
+        <HelplinesLink language={language} variant="primary" isSmall={false} />
+      )}
       <View style={styles.footer}>
         {citations.map(verseRef => (
           <Chip

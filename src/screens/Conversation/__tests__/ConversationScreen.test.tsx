@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { Button, Text } from 'react-native';
+import { Button, Keyboard, Text } from 'react-native';
 
 import {
   saveConversations,
@@ -39,6 +39,7 @@ async function renderConversation(
         )}
       </Stack.Screen>
       <Stack.Screen name="Conversation" component={ConversationScreen} />
+      <Stack.Screen name="VerseDetail">{() => null}</Stack.Screen>
       <Stack.Screen name="Paywall">
         {({ route }) => (
           <Text>{`Paywall ${JSON.stringify(route.params)}`}</Text>
@@ -155,6 +156,42 @@ describe('sending', () => {
     expect(getInput()).toHaveDisplayValue('');
   });
 
+  test('closes the keyboard', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    const request = await (await renderConversation()).sendText('Why?');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+    await act(async () => request.finishReply('Because.'));
+  });
+
+  test('is tried by the offline banner’s Retry, although the system reports no connection', async () => {
+    const { services, requests } = await renderConversation();
+    act(() => services.connectivity.setOnline(false));
+    typeText('Why?');
+
+    pressButton('Retry');
+    await waitFor(() => expect(requests).toHaveLength(1));
+    await act(async () => requests[0].finishReply('Because.'));
+
+    expect(screen.getByText('Because.')).toBeOnTheScreen();
+  });
+
+  test('labels the helplines button in the language of the crisis reply', async () => {
+    const { sendText } = await renderConversation();
+    fireEvent.press(screen.getByRole('radio', { name: 'हिन्दी' }));
+    const request = await sendText('I feel unsafe');
+
+    await act(async () =>
+      request.finishReply('किसी से बात कीजिए।', {
+        safetyAction: 'crisis_support',
+      }),
+    );
+
+    expect(
+      screen.getByRole('button', { name: 'अभी मदद चाहिए?' }),
+    ).toBeOnTheScreen();
+  });
+
   test('opens the Paywall with the child mode when the quota is spent', async () => {
     const { sendText } = await renderConversation({ childMode: true });
     const request = await sendText('Why?');
@@ -214,6 +251,16 @@ describe('a reply', () => {
     await waitFor(() => expect(speak).toHaveBeenCalledWith(PLAIN_REPLY, 'en'));
   });
 
+  test('is no longer read aloud once a citation opens', async () => {
+    const { services } = await renderSavedConversation();
+    await act(async () => pressButton('Read aloud'));
+    const stopSpeech = jest.spyOn(services.speech, 'stop');
+
+    await act(async () => pressButton('Gita 2.47'));
+
+    expect(stopSpeech).toHaveBeenCalled();
+  });
+
   test('is reported under the ID of its question', async () => {
     const request = jest
       .spyOn(axios, 'request')
@@ -230,6 +277,18 @@ describe('a reply', () => {
       replyText: SAVED.texts[1],
     });
   });
+});
+
+test('the menu deletes the conversation after a confirmation', async () => {
+  jest.spyOn(axios, 'request').mockResolvedValue({ data: '' });
+  const { store } = await renderSavedConversation();
+  pressButton('Conversation options');
+  pressButton('Delete conversation');
+  expect(store.getState().chat.recentConversations).toHaveLength(1);
+
+  await act(async () => pressButton('Delete conversation'));
+
+  expect(store.getState().chat.recentConversations).toEqual([]);
 });
 
 test('a long conversation shows earlier messages on request', async () => {
