@@ -9,6 +9,7 @@ async function openLyrics() {
   return context;
 }
 
+jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
 
 test('Close returns from the lyrics to the mala', async () => {
