@@ -1,5 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +38,9 @@ export function Screen({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  // The frame appears at once, and the content first renders in slices that leave taps and animations free.
+  const isContentReady = useDeferredValue(true, false);
+  const content = isContentReady && children;
   return (
     <View
       style={[styles.screen, { paddingTop: top, paddingBottom: bottomInset }]}
@@ -48,9 +56,9 @@ export function Screen({
       >
         {header}
         {isScrollable ? (
-          <ScreenScrollView>{children}</ScreenScrollView>
+          <ScreenScrollView>{content}</ScreenScrollView>
         ) : (
-          <View style={styles.body}>{children}</View>
+          <View style={styles.body}>{content}</View>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>

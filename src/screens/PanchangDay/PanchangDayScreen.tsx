@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../libs/components/Button/IconButton';
@@ -11,16 +11,10 @@ import { useLanguage } from '../../../libs/core/hooks/useLanguage';
 import { usePanchangDetails } from '../../../libs/core/hooks/usePanchangDetails';
 import { useCity } from '../../../libs/core/hooks/useProfile';
 import type { RootParams } from '../../navigation/routes';
-import { DayFestivals } from '../Festivals/DayFestivals';
 import { AddDayReminderButton } from '../Reminders/AddDayReminderButton';
-import { ChoghadiyaSection } from './ChoghadiyaSection';
 import { DateSwitcher } from './DateSwitcher';
-import { ElementList } from './ElementList';
+import { DaySections } from './DaySections';
 import { Glossary } from './Glossary';
-import { PeriodList } from './PeriodList';
-import { PolarBanner } from './PolarBanner';
-import { SunAndMoonCard } from './SunAndMoonCard';
-import { Timeline } from './Timeline';
 
 export function PanchangDayScreen({
   navigation,
@@ -31,6 +25,8 @@ export function PanchangDayScreen({
   const cityLabel = getCityLabel(useCity(), useLanguage());
   const { date } = route.params;
   const day = usePanchangDetails(date);
+  // The date changes at once, and its 30 rows render in slices that fit a frame.
+  const deferredDay = useDeferredValue(day);
   return (
     <Screen
       header={
@@ -54,13 +50,7 @@ export function PanchangDayScreen({
         day={day}
         onDateChange={newDate => navigation.setParams({ date: newDate })}
       />
-      <PolarBanner polarFallback={day.polarFallback} />
-      <Timeline day={day} />
-      <DayFestivals date={date} />
-      <ElementList day={day} />
-      <PeriodList day={day} />
-      <SunAndMoonCard day={day} />
-      <ChoghadiyaSection day={day} />
+      <DaySections day={deferredDay} />
       <Glossary />
     </Screen>
   );
