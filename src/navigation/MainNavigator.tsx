@@ -15,6 +15,7 @@ import { PanchangDayScreen } from '../screens/PanchangDay/PanchangDayScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PlayerScreen } from '../screens/Player/PlayerScreen';
 import { ReminderFormScreen } from '../screens/Reminders/ReminderFormScreen';
+import { RoutineItemScreen } from '../screens/Routine/RoutineItemScreen';
 import { VerseDetailScreen } from '../screens/VerseDetail/VerseDetailScreen';
 import { BackgroundSync } from './BackgroundSync';
 import type { RootParams } from './routes';
@@ -37,6 +38,7 @@ export function MainNavigator(): ReactElement {
         <Stack.Screen name="Helplines" component={HelplinesScreen} />
         <Stack.Screen name="VerseDetail" component={VerseDetailScreen} />
         <Stack.Screen name="BirthDetails" component={BirthDetailsScreen} />
+        <Stack.Screen name="RoutineItem" component={RoutineItemScreen} />
         <Stack.Screen name="Japa" component={JapaScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />
         {/* These slide up as cards. A native modal would cover the toast. */}

@@ -45,6 +45,8 @@ export type RootParams = {
   Paywall: { trackId?: string; isChildMode?: boolean } | undefined;
   /** Without `birthDetailsId` it adds a person. */
   BirthDetails: { birthDetailsId?: string } | undefined;
+  /** Without `itemId` it adds an item. */
+  RoutineItem: { itemId: string } | undefined;
   Japa: undefined;
   Legal: { document: 'privacy' | 'terms' };
   Debug: undefined;

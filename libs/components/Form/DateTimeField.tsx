@@ -14,6 +14,8 @@ interface DateTimeFieldProps {
   label: string;
   /** `YYYY-MM-DD` or `HH:mm`, by `mode`. */
   value: string | null;
+  /** Where the picker opens while `value` is null. Defaults to today or 09:00. */
+  initialValue?: string;
   placeholder?: string;
   minimumDate?: string;
   maximumDate?: string;
@@ -25,6 +27,7 @@ export function DateTimeField({
   mode,
   label,
   value,
+  initialValue,
   placeholder,
   error,
   onChange,
@@ -55,7 +58,9 @@ export function DateTimeField({
           {...limits}
           title={label}
           mode={mode}
-          initialValue={value ?? (isDate ? today : INITIAL_TIME)}
+          initialValue={
+            value ?? initialValue ?? (isDate ? today : INITIAL_TIME)
+          }
           onConfirm={onChange}
           onClose={() => setIsOpen(false)}
         />

@@ -8,7 +8,6 @@ import { HoroscopeScreen } from '../../screens/Horoscope/HoroscopeScreen';
 import { KundliListScreen } from '../../screens/Kundli/KundliListScreen';
 import { KundliScreen } from '../../screens/Kundli/KundliScreen';
 import { RemindersScreen } from '../../screens/Reminders/RemindersScreen';
-import { RoutineItemScreen } from '../../screens/Routine/RoutineItemScreen';
 import { RoutineScreen } from '../../screens/Routine/RoutineScreen';
 import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
 import { TodayScreen } from '../../screens/Today/TodayScreen';
@@ -20,8 +19,6 @@ export type TodayStackParams = {
   KundliList: undefined;
   Kundli: { birthDetailsId: string };
   Routine: undefined;
-  /** Without `itemId` it adds an item. */
-  RoutineItem: { itemId: string } | undefined;
   ComingSoon: undefined;
   Settings: undefined;
   About: undefined;
@@ -39,7 +36,6 @@ export function TodayStack(): ReactElement {
       <Stack.Screen name="KundliList" component={KundliListScreen} />
       <Stack.Screen name="Kundli" component={KundliScreen} />
       <Stack.Screen name="Routine" component={RoutineScreen} />
-      <Stack.Screen name="RoutineItem" component={RoutineItemScreen} />
       <Stack.Screen name="ComingSoon" component={ComingSoonScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -71,6 +71,7 @@ export function BirthFields({ control }: BirthFieldsProps): ReactElement {
         label={t('kundli.form.date')}
         placeholder={t('kundli.form.datePlaceholder')}
         value={date.field.value}
+        initialValue="1990-01-01"
         minimumDate={FIRST_SUPPORTED_DATE}
         maximumDate={getLastBirthDate(city.field.value, clock.getTime())}
         error={formatError(date.fieldState.error)}

@@ -24,6 +24,7 @@ export function ReminderField({
           label={t('routine.form.reminder')}
           placeholder={t('routine.form.noReminder')}
           value={time}
+          initialValue="07:00"
           onChange={onChange}
         />
       </View>

@@ -17,7 +17,7 @@ import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import { selectRoutineReminder } from '../../../libs/redux/reducers/remindersSlice';
 import { selectRoutineItems } from '../../../libs/redux/reducers/routineSlice';
 import { saveRoutineItem } from '../../../libs/redux/thunks/routineThunks';
-import type { TodayStackParams } from '../../navigation/stacks/TodayStack';
+import type { RootParams } from '../../navigation/routes';
 import { useRequestNotificationPermission } from '../Reminders/useRequestNotificationPermission';
 import { DeleteItemButton } from './DeleteItemButton';
 import { PositionField } from './PositionField';
@@ -29,7 +29,7 @@ import { TrackField } from './TrackField';
 export function RoutineItemScreen({
   navigation,
   route,
-}: NativeStackScreenProps<TodayStackParams, 'RoutineItem'>): ReactElement {
+}: NativeStackScreenProps<RootParams, 'RoutineItem'>): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
   const dispatch = useAppDispatch();

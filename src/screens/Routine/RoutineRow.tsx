@@ -13,7 +13,6 @@ import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectRoutineReminder } from '../../../libs/redux/reducers/remindersSlice';
 import { createThemedStyles, MIN_TOUCH_SIZE } from '../../../libs/styles';
 import { useAppNavigation } from '../../navigation/routes';
-import type { TodayStackParams } from '../../navigation/stacks/TodayStack';
 import { useTracks } from '../Listen/useTracks';
 import { ChecklistRow } from './ChecklistRow';
 import { useItemMoves } from './useItemMoves';
@@ -54,7 +53,7 @@ interface RoutineRowProps {
 export function RoutineRow({ item, today }: RoutineRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation<TodayStackParams>();
+  const navigation = useAppNavigation();
   const { formatClockTime } = useFormatters();
   const track = useTracks().find(({ id }) => id === item.trackId);
   const reminder = useAppSelector(state =>

@@ -12,7 +12,6 @@ import { useToday } from '../../../libs/core/hooks/useClock';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectRoutineItems } from '../../../libs/redux/reducers/routineSlice';
 import { useAppNavigation } from '../../navigation/routes';
-import type { TodayStackParams } from '../../navigation/stacks/TodayStack';
 import { JapaRow } from './JapaRow';
 import { RoutineList } from './RoutineList';
 import { StreakCalendar } from './StreakCalendar';
@@ -21,7 +20,7 @@ import { Suggestions } from './Suggestions';
 
 export function RoutineScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation<TodayStackParams>();
+  const navigation = useAppNavigation();
   const today = useToday();
   const items = useAppSelector(selectRoutineItems);
   const hasHistory = useAppSelector(
