@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,8 @@ import { SCREEN_MARGIN } from '../../styles';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
 import type { IconName } from '../Icon/Icon';
+
+const BUTTON_SIZE = 40;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -32,9 +34,11 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The back button's side is as wide as the actions, so that the title is centred.
+  const [actionsWidth, setActionsWidth] = useState(BUTTON_SIZE);
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={{ width: actionsWidth }}>
         <IconButton
           icon={backIcon}
           label={t(
@@ -53,6 +57,7 @@ export function ScreenHeader({
             color={isOnArtwork ? 'onArtwork' : 'textPrimary'}
             align="center"
             numberOfLines={1}
+            style={styles.title}
           >
             {title}
           </AppText>
@@ -68,7 +73,14 @@ export function ScreenHeader({
           </AppText>
         )}
       </View>
-      <View style={[styles.side, styles.trailingSide]}>{actions}</View>
+      <View
+        style={styles.actions}
+        onLayout={({ nativeEvent }) =>
+          setActionsWidth(Math.max(nativeEvent.layout.width, BUTTON_SIZE))
+        }
+      >
+        {actions}
+      </View>
     </View>
   );
 }
@@ -82,13 +94,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 6,
   },
-  side: {
-    flexGrow: 1,
-    minWidth: 40,
+  actions: {
+    minWidth: BUTTON_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 8,
   },
-  trailingSide: { justifyContent: 'flex-end' },
-  center: { flexShrink: 1 },
+  center: { flex: 1, alignItems: 'center' },
+  title: { alignSelf: 'stretch' },
 });

@@ -1,18 +1,20 @@
 import type { DateExplanation, TithiExplanation } from '../../panchang';
-import { createCalendarNames } from '../format/calendarNames';
+import { getCalendarNames } from '../format/calendarNames';
 import { getCityName } from '../format/cityNames';
 import { getFestivalName } from './festivalNames';
 import type { TextContext } from './textContext';
 
 function describeTithiRule(
   explanation: TithiExplanation,
-  { t, formatDuration }: TextContext,
+  { t, language, formatDuration }: TextContext,
 ): string[] {
   const { observance, candidates, decidedBy } = explanation;
   const [{ start, end, isMoonriseAbsent }] = candidates.filter(
     ({ isSelected }) => isSelected,
   );
-  const tithi = createCalendarNames(t).getFullTithiName(explanation.tithiIndex);
+  const tithi = getCalendarNames(language).getFullTithiName(
+    explanation.tithiIndex,
+  );
   const when = t(`festivals.why.when.${observance}`);
   const rule =
     explanation.requiredMuhurtaCount === null
@@ -50,7 +52,7 @@ function describeRule(
     case 'ingress':
       return [
         t('festivals.why.ingress', {
-          sign: createCalendarNames(t).getSignName(explanation.signIndex),
+          sign: getCalendarNames(language).getSignName(explanation.signIndex),
           time: formatDatedTiming({ start: explanation.ingress, end: null }),
         }),
         t(`festivals.why.decisions.${explanation.decidedBy}`),

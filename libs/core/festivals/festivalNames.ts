@@ -1,12 +1,8 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
-import { getI18n, getLocalizedField } from '../../localization';
+import { getLocalizedField } from '../../localization';
 import type { FestivalOccurrence } from '../../panchang';
-import { createCalendarNames } from '../format/calendarNames';
+import { getCalendarNames } from '../format/calendarNames';
 import type { Language } from '../services';
 import { findEkadashi, getFestival } from './catalog';
-
-const getCalendarNames = weakMapMemoize(createCalendarNames);
 
 export function getFestivalName(
   festivalId: string,
@@ -23,7 +19,7 @@ export function getOccurrenceName(
   const name = getFestivalName(festivalId, language);
   if (!isRecurring) return name;
   if (signIndex !== null) {
-    const { getSignName } = getCalendarNames(getI18n(language).t);
+    const { getSignName } = getCalendarNames(language);
     return `${getSignName(signIndex)} ${name}`;
   }
   const ekadashi = findEkadashi(ekadashiId);

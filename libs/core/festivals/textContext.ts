@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../../panchang/time/units';
 import type { City } from '../cities';
 import { getCityLabel } from '../format/cityNames';
 import {
-  createFormatters,
+  getFormatters,
   type Formatters,
   getEpochMs,
   type Instant,
@@ -42,7 +42,7 @@ export function createTextContext(
   uses24HourClock: boolean,
 ): TextContext {
   const { t } = getI18n(language);
-  const formatters = createFormatters(t, city.timeZone, uses24HourClock);
+  const formatters = getFormatters(language, city.timeZone, uses24HourClock);
   const { formatDate, formatTime, formatTimeRange, formatTimeWithDay } =
     formatters;
 
