@@ -25,9 +25,6 @@ const gcPercent = 20
 
 // Run is the life of a server process: it starts a replica and returns after SIGINT or SIGTERM has drained it.
 func Run(settings config.Config, dependencies Dependencies) error {
-	if os.Getenv("GOGC") == "" {
-		debug.SetGCPercent(gcPercent)
-	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	// Restoring the default handler lets a second signal end the process without a drain.
@@ -41,6 +38,11 @@ func Run(settings config.Config, dependencies Dependencies) error {
 	replica, err := New(settings, db, dependencies)
 	if err != nil {
 		return err
+	}
+	// Loading the content allocates heavily, so it runs at the default rate and its garbage is then returned.
+	debug.FreeOSMemory()
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(gcPercent)
 	}
 
 	var listenConfig net.ListenConfig

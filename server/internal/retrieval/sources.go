@@ -89,8 +89,10 @@ type festivalDetails struct {
 	Story     string `json:"story"`
 	StoryHi   string `json:"storyHi"`
 	Rituals   []struct {
-		Text   string `json:"text"`
-		TextHi string `json:"textHi"`
+		Title   string `json:"title"`
+		TitleHi string `json:"titleHi"`
+		Text    string `json:"text"`
+		TextHi  string `json:"textHi"`
 	} `json:"rituals"`
 	VratNotes       string `json:"vratNotes"`
 	VratNotesHi     string `json:"vratNotesHi"`
@@ -146,7 +148,8 @@ func readFestivals(files fs.FS) ([]note, error) {
 		details := detailsByID[festival.ID]
 		texts, textsHi := []string{details.Meaning, details.Story}, []string{details.MeaningHi, details.StoryHi}
 		for _, ritual := range details.Rituals {
-			texts, textsHi = append(texts, ritual.Text), append(textsHi, ritual.TextHi)
+			texts = append(texts, ritual.Title+": "+ritual.Text+".")
+			textsHi = append(textsHi, ritual.TitleHi+": "+ritual.TextHi+"।")
 		}
 		result := festival.createNote(
 			strings.Join(append(texts, details.VratNotes, details.RegionalNotes), " "),

@@ -135,6 +135,18 @@ func TestStoredStateIsServedWhileTheStoreIsDown(t *testing.T) {
 	assert.Equal(t, api.SubscriptionStateActive, getState(c.client))
 }
 
+func TestDueRenewalIsNotReportedAsExpiredWhileTheStoreIsDown(t *testing.T) {
+	c := startPlayCase(t)
+	c.submitPurchase()
+	c.setTimeSinceCheck(time.Hour)
+	c.deployment.ExecuteSQL("UPDATE purchases SET period_ends_at = now() - interval '1 second'")
+	c.store.IsDown.Store(true)
+
+	for range 2 {
+		c.client.SendRequest(http.MethodGet, "/install/status", nil).AssertError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
+	}
+}
+
 func TestStoreIsAskedBeforeARenewingSubscriptionLosesPremium(t *testing.T) {
 	c := startPlayCase(t)
 	c.submitPurchase()

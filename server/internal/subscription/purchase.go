@@ -11,6 +11,8 @@ const (
 	// recoveryPeriod is how long after its end a purchase can return: the App Store retries billing for
 	// 60 days, and a Google Play token stops working after 60.
 	recoveryPeriod = 60 * 24 * time.Hour
+	// renewalConfirmationPeriod is how long after its end a renewing purchase needs the store's word to expire.
+	renewalConfirmationPeriod = 3 * 24 * time.Hour
 )
 
 // Subscription is an install's current entitlement.
@@ -50,6 +52,11 @@ func (p purchase) isStale(now time.Time) bool {
 // renewed it. A cancelled one counts too: Google Play sends no word when auto-renew is enabled again.
 func (p purchase) isRenewalDue(now time.Time) bool {
 	return p.State.IsPremium() && !now.Before(p.PeriodEndsAt) && p.isStale(now)
+}
+
+// isRenewalExpected reports whether a purchase that was set to renew ended within renewalConfirmationPeriod.
+func (p purchase) isRenewalExpected(now time.Time) bool {
+	return p.State != Cancelled && p.isRenewalDue(now) && now.Sub(p.PeriodEndsAt) < renewalConfirmationPeriod
 }
 
 // selectSubscription prefers a purchase that gives premium, and then the one that ends last.

@@ -60,8 +60,7 @@ func (s *Service) reconcilePurchase(ctx context.Context, stored purchase) error 
 	return s.acknowledgePurchase(ctx, refreshed)
 }
 
-// refreshPurchase stores the purchase's current state. A failure also counts as a check, so that an outage
-// of the store delays one request a minute and not all of them.
+// refreshPurchase stores the purchase's current state.
 func (s *Service) refreshPurchase(ctx context.Context, stored purchase, timeout time.Duration) (purchase, error) {
 	verifier, err := s.getVerifier(stored.Store)
 	if err != nil {
@@ -71,7 +70,7 @@ func (s *Service) refreshPurchase(ctx context.Context, stored purchase, timeout 
 	defer cancel()
 	snapshot, err := verifier.RefreshSnapshot(storeCtx, stored.Snapshot)
 	if err != nil {
-		return purchase{}, errors.Join(err, updatePurchase(ctx, s.db, stored.ID, "checked_at", time.Now()))
+		return purchase{}, err
 	}
 
 	var saved purchase
@@ -80,6 +79,12 @@ func (s *Service) refreshPurchase(ctx context.Context, stored purchase, timeout 
 		return err
 	})
 	return saved, err
+}
+
+// postponeRefresh counts a failed refresh as a check, so that an outage of the store delays one request a
+// minute and not all of them.
+func (s *Service) postponeRefresh(ctx context.Context, stored purchase, refreshErr error) error {
+	return errors.Join(refreshErr, updatePurchase(ctx, s.db, stored.ID, "checked_at", time.Now()))
 }
 
 func (s *Service) acknowledgePurchase(ctx context.Context, granted purchase) error {

@@ -96,7 +96,8 @@ func (s *Service) grantPurchase(ctx context.Context, installID install.ID, store
 	return nil
 }
 
-// readSubscription falls back on the stored snapshot of a purchase whose refresh fails.
+// readSubscription falls back on the stored snapshot of a purchase whose refresh fails. It fails instead
+// when that snapshot would report a subscriber as expired who has probably just renewed.
 func (s *Service) readSubscription(ctx context.Context, installID install.ID, needsRefresh func(purchase, time.Time) bool) (Subscription, error) {
 	purchases, err := listInstallPurchases(ctx, s.db, installID)
 	if err != nil {
@@ -107,8 +108,11 @@ func (s *Service) readSubscription(ctx context.Context, installID install.ID, ne
 			continue
 		}
 		refreshed, err := s.refreshPurchase(ctx, stored, requestRefreshTimeout)
+		if err != nil && stored.isRenewalExpected(time.Now()) {
+			return Subscription{}, fmt.Errorf("confirm renewal of purchase %d: %w", stored.ID, err)
+		}
 		if err != nil {
-			slog.Warn("refresh purchase", "purchaseId", stored.ID, "error", err)
+			slog.Warn("refresh purchase", "purchaseId", stored.ID, "error", s.postponeRefresh(ctx, stored, err))
 			continue
 		}
 		purchases[index] = refreshed
