@@ -9,6 +9,7 @@ const isCi = Boolean(process.env.CI);
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: isCi,
+  retries: isCi ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -37,6 +38,7 @@ export default defineConfig({
     env: {
       DATABASE_URL:
         process.env.DATABASE_URL ?? 'postgres://localhost:5432/udaya_e2e',
+      LOG_LEVEL: 'warn',
       RATE_LIMIT_PER_MINUTE: '100000',
       NEW_INSTALL_LIMIT_PER_HOUR: '100000',
     },

@@ -22,11 +22,14 @@ import {
 
 interface DateSwitcherProps {
   day: PanchangDay;
+  /** Ahead of `day.date` while a day renders. The arrows step from it, so that quick taps add up. */
+  requestedDate: string;
   onDateChange: (date: string) => void;
 }
 
 export function DateSwitcher({
   day,
+  requestedDate,
   onDateChange,
 }: DateSwitcherProps): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +66,7 @@ export function DateSwitcher({
         label={t('panchang.previousDay')}
         variant="plain"
         color="accent"
-        onPress={() => selectDate(addDays(day.date, -1))}
+        onPress={() => selectDate(addDays(requestedDate, -1))}
       />
       <Touchable
         aria-label={`${dateText}. ${lunarDateText}. ${t('panchang.pickDate')}`}
@@ -82,7 +85,7 @@ export function DateSwitcher({
         label={t('panchang.nextDay')}
         variant="plain"
         color="accent"
-        onPress={() => selectDate(addDays(day.date, 1))}
+        onPress={() => selectDate(addDays(requestedDate, 1))}
       />
       {isPickerOpen && (
         <DateTimePrompt

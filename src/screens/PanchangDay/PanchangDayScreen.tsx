@@ -24,9 +24,8 @@ export function PanchangDayScreen({
   const { formatTimeZone } = useFormatters();
   const cityLabel = getCityLabel(useCity(), useLanguage());
   const { date } = route.params;
-  const day = usePanchangDetails(date);
-  // The date changes at once, and its 30 rows render in slices that fit a frame.
-  const deferredDay = useDeferredValue(day);
+  // A new day's 30 rows render in slices that fit a frame, and appear together with its heading.
+  const day = usePanchangDetails(useDeferredValue(date));
   return (
     <Screen
       header={
@@ -48,9 +47,10 @@ export function PanchangDayScreen({
     >
       <DateSwitcher
         day={day}
+        requestedDate={date}
         onDateChange={newDate => navigation.setParams({ date: newDate })}
       />
-      <DaySections day={deferredDay} />
+      <DaySections day={day} />
       <Glossary />
     </Screen>
   );
