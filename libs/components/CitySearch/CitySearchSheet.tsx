@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { City } from '../../core/cities';
 import { CARD_GAP } from '../../styles';
 import { Note } from '../Feedback/Note';
-import { SearchField } from '../Form/SearchField';
 import { Sheet } from '../Sheet/Sheet';
 import { CityResults } from './CityResults';
+import { CitySearchField } from './CitySearchField';
 
 interface CitySearchSheetProps {
   title: string;
@@ -24,16 +23,15 @@ export function CitySearchSheet({
   onSelect,
   onClose,
 }: CitySearchSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   return (
     <Sheet title={title} onClose={onClose}>
       {/* The minimum height keeps the field still while the number of results changes. */}
       <View style={{ minHeight: height * 0.7, gap: CARD_GAP }}>
-        <SearchField
+        <CitySearchField
           autoFocus
-          placeholder={t('location.search')}
+
           value={query}
           onChangeText={setQuery}
         />

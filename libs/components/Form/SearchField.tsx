@@ -9,7 +9,7 @@ import { TextField } from './TextField';
 
 const MAX_QUERY_LENGTH = 200;
 
-interface SearchFieldProps extends AppTextInputProps {
+export interface SearchFieldProps extends AppTextInputProps {
   placeholder: string;
   value: string;
   onChangeText: (query: string) => void;

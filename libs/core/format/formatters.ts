@@ -55,6 +55,10 @@ export function getEpochMs(instant: Instant): number {
   return new Date(instant).getTime();
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }

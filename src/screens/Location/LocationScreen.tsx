@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CityResults } from '../../../libs/components/CitySearch/CityResults';
+import { CitySearchField } from '../../../libs/components/CitySearch/CitySearchField';
 import { Note } from '../../../libs/components/Feedback/Note';
-import { SearchField } from '../../../libs/components/Form/SearchField';
 import { IconBox } from '../../../libs/components/Icon/IconBox';
 import { ListCard } from '../../../libs/components/List/ListCard';
 import { ListRow } from '../../../libs/components/List/ListRow';
@@ -44,11 +44,7 @@ export function LocationScreen(): ReactElement {
       header={<ScreenHeader title={t('location.title')} backIcon="close" />}
     >
       <LocationBanner status={status} />
-      <SearchField
-        placeholder={t('location.search')}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <CitySearchField value={query} onChangeText={setQuery} />
       {query.trim() === '' ? (
         <>
           <ListCard>

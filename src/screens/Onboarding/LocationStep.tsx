@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { ArtImage } from '../../../libs/components/Art/Art';
 import { Button } from '../../../libs/components/Button/Button';
 import { CityResults } from '../../../libs/components/CitySearch/CityResults';
+import { CitySearchField } from '../../../libs/components/CitySearch/CitySearchField';
 import { CityRow } from '../../../libs/components/CitySearch/CityRow';
 import { Note } from '../../../libs/components/Feedback/Note';
-import { SearchField } from '../../../libs/components/Form/SearchField';
 import { ListCard } from '../../../libs/components/List/ListCard';
 import { Introduction } from '../../../libs/components/Screen/Introduction';
 import { Screen } from '../../../libs/components/Screen/Screen';
@@ -70,8 +70,7 @@ export function LocationStep({
           />
         </>
       )}
-      <SearchField
-        placeholder={t('location.search')}
+      <CitySearchField
         value={query}
         onChangeText={setQuery}
         onFocus={() => setIsFieldFocused(true)}

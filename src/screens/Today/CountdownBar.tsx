@@ -6,6 +6,7 @@ import { AppText } from '../../../libs/components/AppText/AppText';
 import { Icon } from '../../../libs/components/Icon/Icon';
 import { Touchable } from '../../../libs/components/Touchable/Touchable';
 import { getCountdown } from '../../../libs/core/calendar/dayProgress';
+import { preventLineBreaks } from '../../../libs/core/format/formatters';
 import { useFormatters } from '../../../libs/core/hooks/useFormatters';
 import type { PanchangDetails } from '../../../libs/panchang';
 import { MINUTE_MS } from '../../../libs/panchang/time/units';
@@ -54,7 +55,7 @@ export function CountdownBar({
       <AppText variant="bodySmall" style={styles.sentence}>
         {textBefore}
         <AppText variant="bodySmall" style={styles.value}>
-          {value}
+          {preventLineBreaks(value)}
         </AppText>
         {textAfter}
       </AppText>

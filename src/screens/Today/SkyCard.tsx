@@ -8,6 +8,7 @@ import { Card } from '../../../libs/components/Card/Card';
 import { Icon } from '../../../libs/components/Icon/Icon';
 import { Stars } from '../../../libs/components/Sky/Stars';
 import { getSkyName } from '../../../libs/core/calendar/dayProgress';
+import { preventLineBreaks } from '../../../libs/core/format/formatters';
 import { useCurrentMinute } from '../../../libs/core/hooks/useClock';
 import { useFormatters } from '../../../libs/core/hooks/useFormatters';
 import type { PanchangDetails } from '../../../libs/panchang';
@@ -33,7 +34,9 @@ export function SkyCard({ day, onOpenPanchang }: SkyCardProps): ReactElement {
   const sunrise = formatTime(day.sunrise);
   const sunset = formatTime(day.sunset);
   const daylight = t('today.daylight', {
-    duration: formatDuration(Date.parse(day.sunset) - Date.parse(day.sunrise)),
+    duration: preventLineBreaks(
+      formatDuration(Date.parse(day.sunset) - Date.parse(day.sunrise)),
+    ),
   });
   return (
     <Card style={styles.card}>
