@@ -33,12 +33,14 @@ export function ChapterScreen({
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
-  const bookmarks = useAppSelector(selectBookmarks);
   const [filter, setFilter] = useState<VerseFilter>('all');
+  // The whole list does not depend on bookmarks, so a new one must not render it again.
+  const bookmarks = useAppSelector(state =>
+    filter === 'bookmarked' ? selectBookmarks(state) : null,
+  );
   const chapter = getChapter(chapterNumber);
   const verseRefs = listChapterVerseRefs(chapterNumber).filter(
-    ref =>
-      filter === 'all' || bookmarks.some(({ verseRef }) => verseRef === ref),
+    ref => !bookmarks || bookmarks.some(({ verseRef }) => verseRef === ref),
   );
 
   const introduction = (

@@ -1,5 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+} from 'react';
 
 import { AppText } from '../../../libs/components/AppText/AppText';
 import { Button } from '../../../libs/components/Button/Button';
@@ -37,7 +43,8 @@ export function MonthCalendarScreen({
   const { city, tradition } = useProfile();
   const names = useCalendarNames();
   const today = useToday();
-  const selectedDate = route.params.date;
+  // A new month's cells render in slices that fit a frame.
+  const selectedDate = useDeferredValue(route.params.date);
   const monthStart = getMonthStart(selectedDate);
   const cells = useMemo(
     () => createMonthCells(monthStart, context, names),
@@ -86,11 +93,7 @@ export function MonthCalendarScreen({
         <Button
           label={t('panchang.openDay')}
           onPress={() =>
-            navigation.navigate(
-              'PanchangDay',
-              { date: selectedDate },
-              { pop: true },
-            )
+            navigation.navigate('PanchangDay', route.params, { pop: true })
           }
         />
       }
