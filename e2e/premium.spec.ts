@@ -1,6 +1,11 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { getVisibleText, openApp, press } from './support/app';
+import {
+  finishOnboarding,
+  getVisibleText,
+  openApp,
+  press,
+} from './support/app';
 import { expectAudioToAdvance, pressTrack } from './support/tracks';
 
 const PREMIUM_TITLE = 'Mahamrityunjaya Mantra';
@@ -88,15 +93,7 @@ test('Premium survives Delete all my data without a restore', async ({
 
   await press(page, 'Delete all my data');
   await press(page, 'Delete everything');
-  await press(page, 'Begin');
-  await page.getByRole('searchbox').fill('London');
-  await page.getByRole('button', { name: 'London' }).first().click();
-  await press(page, 'Continue');
-  await expect(
-    getVisibleText(page, 'Which calendar does your family follow?'),
-  ).toBeVisible();
-  await press(page, 'Continue');
-  await press(page, 'See my day');
+  await finishOnboarding(page, 'London');
 
   await press(page, 'Settings');
   await expect(getVisibleText(page, /^Free trial until/)).toBeVisible();

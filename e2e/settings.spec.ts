@@ -1,6 +1,11 @@
 import { expect, test } from '@playwright/test';
 
-import { getVisibleText, openApp, press } from './support/app';
+import {
+  finishOnboarding,
+  getVisibleText,
+  openApp,
+  press,
+} from './support/app';
 
 test('acceptance check 12: Delete all my data returns to onboarding with no conversations', async ({
   page,
@@ -25,15 +30,7 @@ test('acceptance check 12: Delete all my data returns to onboarding with no conv
   await press(page, 'Delete everything');
 
   expect((await purgeResponse).status()).toBe(204);
-  await press(page, 'Begin');
-  await page.getByRole('searchbox').fill('London');
-  await page.getByRole('button', { name: 'London' }).first().click();
-  await press(page, 'Continue');
-  await expect(
-    getVisibleText(page, 'Which calendar does your family follow?'),
-  ).toBeVisible();
-  await press(page, 'Continue');
-  await press(page, 'Skip');
+  await finishOnboarding(page, 'London');
   await press(page, 'Ask', 'tab');
   await expect(getVisibleText(page, 'What is on your mind?')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(

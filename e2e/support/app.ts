@@ -64,3 +64,15 @@ export async function changeCity(page: Page, query: string) {
   await page.getByRole('searchbox').fill(query);
   await page.getByRole('button', { name: query }).first().click();
 }
+
+export async function finishOnboarding(page: Page, cityQuery: string) {
+  await press(page, 'Begin');
+  await page.getByRole('searchbox').fill(cityQuery);
+  await page.getByRole('button', { name: cityQuery }).first().click();
+  await press(page, 'Continue');
+  await expect(
+    getVisibleText(page, 'Which calendar does your family follow?'),
+  ).toBeVisible();
+  await press(page, 'Continue');
+  await press(page, 'Skip');
+}

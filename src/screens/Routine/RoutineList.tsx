@@ -34,6 +34,8 @@ export function RoutineList({ items, today }: RoutineListProps): ReactElement {
           customHandle
           overDrag="none"
           dragActivationDelay={0}
+          // The default cancels a drag that moves 5 dp before its first frame, as a quick one does.
+          dragActivationFailOffset={Infinity}
           enableActiveItemSnap={false}
           activeItemScale={1}
           dropAnimationDuration={DURATIONS_MS.toggle}
