@@ -18,6 +18,13 @@ async function pressPremiumTrack(page: Page) {
   await pressTrack(page, PREMIUM_TITLE);
 }
 
+async function startTrialFromSettings(page: Page) {
+  await press(page, 'Settings');
+  await press(page, 'Explore');
+  await press(page, 'Start 7-day free trial');
+  await expect(getVisibleText(page, /^Free trial until/)).toBeVisible();
+}
+
 test('acceptance check 6: a premium track opens the Paywall, and plays once the trial starts', async ({
   page,
 }) => {
@@ -36,10 +43,7 @@ test('acceptance check 7: a cancelled trial keeps premium until its period ends,
   page,
 }) => {
   await openApp(page);
-  await press(page, 'Settings');
-  await press(page, 'Explore');
-  await press(page, 'Start 7-day free trial');
-  await expect(getVisibleText(page, /^Free trial until/)).toBeVisible();
+  await startTrialFromSettings(page);
 
   await press(page, /^Cancel subscription/);
   expect(await page.evaluate(() => window.udaya.device.openedUrls)).toEqual([
@@ -85,10 +89,7 @@ test('Premium survives Delete all my data without a restore', async ({
   page,
 }) => {
   await openApp(page);
-  await press(page, 'Settings');
-  await press(page, 'Explore');
-  await press(page, 'Start 7-day free trial');
-  await expect(getVisibleText(page, /^Free trial until/)).toBeVisible();
+  await startTrialFromSettings(page);
   await page.route('**/subscription/receipt', route => route.abort());
 
   await press(page, 'Delete all my data');

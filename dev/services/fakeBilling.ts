@@ -5,6 +5,7 @@ import type {
   StorePurchase,
 } from '../../libs/core/services';
 import { createEmitter } from '../../libs/core/services/emitter';
+import { DAY_MS } from '../../libs/panchang/time/units';
 
 export const FAKE_SUBSCRIPTION_STATES = [
   'free',
@@ -32,7 +33,6 @@ interface StoreAccount {
 }
 
 const ACCOUNT_KEY = 'dev.storeAccount';
-const DAY_MS = 86_400_000;
 const TRIAL_DAY_COUNT = 7;
 const PERIOD_DAY_COUNT = 30;
 

@@ -4,10 +4,10 @@ import {
   createBirthDetails,
   createKundliSlices,
 } from '../../dev/testing/births';
+import { DAY_MS } from '../../libs/panchang/time/units';
 import { createProfile, press } from '../support/app';
 import { captureVariants } from '../support/screenshots';
 
-const DAY_MS = 86_400_000;
 const isReadingRequest = (url: URL) => url.pathname === '/horoscope';
 
 captureVariants('horoscope', async ({ page, t, open, capture, scroll }) => {

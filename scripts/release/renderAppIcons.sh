@@ -4,7 +4,7 @@
 set -euo pipefail
 cd "$(dirname "$0")/../.."
 
-readonly source_path=scripts/release/app-icon.svg
+readonly source_path=assets/art/app-icon.svg
 readonly android_resources=android/app/src/main/res
 readonly ios_assets=ios/Udaya/Images.xcassets
 
